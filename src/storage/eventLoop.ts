@@ -1,0 +1,4 @@
+/** Lets pending taps and frames run between two slices of a long task. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
