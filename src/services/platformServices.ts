@@ -1,0 +1,21 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { Share } from "react-native";
+import { emptyAdGate } from "./adGate";
+import { nativeBackupFiles } from "./backupFiles";
+import type { Services } from "./types";
+import { refusingUsageSink } from "./usageSink";
+import { nativeWidget } from "./widget";
+
+export const platformServices: Services = {
+  storage: AsyncStorage,
+  adGate: emptyAdGate,
+  usageSink: refusingUsageSink,
+  widget: nativeWidget,
+  backupFiles: nativeBackupFiles,
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  getCurrentTime: () => new Date(),
+  createId: randomUUID,
+};
