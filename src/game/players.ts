@@ -9,9 +9,10 @@ export type NameError = "empty" | "tooLong" | "duplicate";
 // Control characters, the soft hyphen, zero-width spaces and direction marks, which pasted text
 // can carry. The joiners U+200C and U+200D stay: emoji and some scripts need them.
 const INVISIBLE_CHARACTERS =
-  /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+  /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 
-const BLANK_NAME = /^[\s\u200c\u200d\ufe0f]*$/;
+// Spaces, joiners, the blank Braille pattern, the Hangul filler and the emoji variation selector.
+const BLANK_NAME = /^[\s\u200c\u200d\u2800\u3164\ufe0f]*$/;
 
 // A flag, or one character with its combining marks, skin tone, tags and joined emoji.
 const FIRST_GRAPHEME =
@@ -23,8 +24,13 @@ export function normalizeName(input: string): string {
 
 /** Names with the same key belong to one player. */
 export function getNameKey(name: string): string {
-  // Upper-casing first folds ß to ss. iOS keyboards type ’ where others type '.
-  return normalizeName(name).toUpperCase().toLowerCase().replaceAll("’", "'");
+  // Upper-casing first folds ß to ss. Turkish İ would lower-case to i with a combining dot.
+  // iOS keyboards type ’ where others type '.
+  return normalizeName(name).toUpperCase().replaceAll("İ", "I").toLowerCase().replaceAll("’", "'");
+}
+
+export function hasDuplicateNames(names: readonly string[]): boolean {
+  return new Set(names.map(getNameKey)).size < names.length;
 }
 
 export function findByName<T extends { name: string }>(
