@@ -38,6 +38,8 @@ export interface Backup extends GameRecords {
   invalidGameCount: number;
 }
 
+const JSON_OBJECT_START = /^\{\s*("|$)/;
+
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });
 
 const bodySchema = v.object({
@@ -62,7 +64,7 @@ function parseBody(fileText: string): v.InferOutput<typeof bodySchema> {
   if (text === "") throw new BackupError("empty");
 
   const content = parseJson(text);
-  if (content === undefined && text.startsWith("{")) throw new BackupError("truncated");
+  if (content === undefined && JSON_OBJECT_START.test(text)) throw new BackupError("truncated");
   if (!v.is(headerSchema, content)) throw new BackupError("foreign");
   if (content.version > BACKUP_VERSION) throw new BackupError("newerVersion");
   if (!v.is(bodySchema, content)) throw new BackupError("truncated");

@@ -3,7 +3,7 @@ import { assembleGame, flattenGame } from "./gameCollections";
 import type { StoredValues } from "./keyValueStorage";
 import type { RecordReader } from "./recordReader";
 import { encodeRecords } from "./records";
-import { EMPTY_DATA, type SavedData } from "./savedData";
+import { EMPTY_DATA, listReservedGameIds, type SavedData } from "./savedData";
 import * as schemas from "./schemas";
 
 /** The records of each storage key, the history pages aside. */
@@ -44,10 +44,12 @@ export async function readCollections({
       readRecords("settings", schemas.settingsSchema),
       readRecords("usageEvents", schemas.usageEventSchema),
     ]);
+  const currentGame = assembleGame({ games, entries, extraFives, undoSteps });
+  const reservedIds = new Set(listReservedGameIds(currentGame));
   const data: SavedData = {
     players: removeDuplicates(players, (player) => player.id),
-    currentGame: assembleGame({ games, entries, extraFives, undoSteps }),
-    unarchivedGames,
+    currentGame,
+    unarchivedGames: removeDuplicates(unarchivedGames, (game) => game.id, reservedIds),
     pages: [],
     settings: settings[0] ?? EMPTY_DATA.settings,
     usageEvents,

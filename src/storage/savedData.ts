@@ -15,6 +15,16 @@ export interface SavedData {
   usageEvents: UsageEvent[];
 }
 
+/** The ids that no other stored game may have. */
+export function listReservedGameIds(
+  currentGame: CurrentGame | null,
+  unarchivedGames: readonly FinishedGame[] = []
+): string[] {
+  const gameIds = unarchivedGames.map((game) => game.id);
+  // A restore can put the finished version of an abandoned game on a page.
+  return currentGame && currentGame.status !== "abandoned" ? [...gameIds, currentGame.id] : gameIds;
+}
+
 export const EMPTY_DATA: SavedData = {
   players: [],
   currentGame: null,
