@@ -42,7 +42,7 @@ export function startGame(store, ruleSet = "classic", names = ["Ana", "Ben"]) {
 /** Every cell of game, in the order of play. */
 export function listCells(game) {
   return RULE_SETS[game.ruleSet].boxes.flatMap((box) =>
-    game.playerIds.map((_, playerIndex) => ({ playerIndex, boxKey: box.key }))
+    game.playerNames.map((_, playerIndex) => ({ playerIndex, boxKey: box.key }))
   );
 }
 

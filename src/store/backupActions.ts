@@ -7,6 +7,7 @@ import {
   MAX_BACKUP_BYTES,
   MAX_SAVED_PLAYERS,
   type Backup,
+  type BackupFailure,
 } from "../storage/backup";
 import { yieldToEventLoop } from "../storage/eventLoop";
 import { appendGames, getAppendCapacity } from "../storage/pages";
@@ -29,6 +30,14 @@ export interface BackupActions {
   /** Reads a file and changes nothing. Resolves to null when the user cancels. */
   previewRestore(): Promise<RestorePreview | null>;
   restoreBackup(backup: Backup, onProgress: ProgressListener): Promise<void>;
+}
+
+async function mapRejection<T>(task: Promise<T>, failure: BackupFailure): Promise<T> {
+  try {
+    return await task;
+  } catch {
+    throw new BackupError(failure);
+  }
 }
 
 export function createBackupActions(context: ActionContext): BackupActions {
@@ -59,15 +68,15 @@ export function createBackupActions(context: ActionContext): BackupActions {
     }
     // iOS does not overwrite a file, so the name includes the time.
     const fileName = `fivefold-${format(services.getCurrentTime(), "yyyy-MM-dd-HHmmss")}.json`;
-    return services.backupFiles.saveFile(fileName, text);
+    return mapRejection(services.backupFiles.saveFile(fileName, text), "saveFailed");
   }
 
   async function previewRestore(): Promise<RestorePreview | null> {
-    const file = await services.backupFiles.pickFile();
+    const file = await mapRejection(services.backupFiles.pickFile(), "readFailed");
     if (!file) return null;
     if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError("tooLarge");
 
-    const backup = await decodeBackup(await file.readText());
+    const backup = await decodeBackup(await mapRejection(file.readText(), "readFailed"));
     const { players, games } = findAdditions(backup);
     return { backup, newPlayerCount: players.length, newGameCount: games.length };
   }

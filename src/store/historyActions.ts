@@ -1,10 +1,11 @@
-import { appendGames, removeGame } from "../storage/pages";
 import type { FinishedGame } from "../game/types";
+import { appendGames, removeGame } from "../storage/pages";
+import { listReservedGameIds } from "../storage/savedData";
 import { selectReopenableGame } from "./selectors";
 import { toLoadFailure, type ActionContext } from "./state";
 
 export interface HistoryActions {
-  /** Loads the history pages, or tries again after a failure. */
+  /** Loads the history pages, or tries again. Does nothing until loadStatus is "ready". */
   loadHistory(): Promise<void>;
   /** Deletes a finished game. Does nothing until the pages have loaded. */
   deleteGame(gameId: string): void;
@@ -30,14 +31,13 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
   let isLoadingOrLoaded = false;
 
   async function loadHistory(): Promise<void> {
-    if (isLoadingOrLoaded) return;
+    // A pending journal, which loads with the collections, can replace a page.
+    if (isLoadingOrLoaded || getState().loadStatus !== "ready") return;
     isLoadingOrLoaded = true;
     setState({ historyStatus: "loading" });
 
     const { currentGame, unarchivedGames } = getState();
-    const loadedGameIds = unarchivedGames.map((game) => game.id);
-    // A restore can put the finished version of an abandoned game on a page.
-    if (currentGame && currentGame.status !== "abandoned") loadedGameIds.push(currentGame.id);
+    const loadedGameIds = listReservedGameIds(currentGame, unarchivedGames);
     try {
       setState({ pages: await database.loadPages(loadedGameIds), historyStatus: "ready" });
     } catch (error) {

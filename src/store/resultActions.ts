@@ -17,6 +17,8 @@ export function createResultActions(
   { services, getState, commitChanges }: ActionContext,
   usageQueue: UsageQueue
 ): ResultActions {
+  let adRequest: Promise<unknown> = Promise.resolve();
+
   return {
     reopenGame() {
       const state = getState();
@@ -29,9 +31,12 @@ export function createResultActions(
 
     async requestAd() {
       const game = selectReopenableGame(getState());
-      if (!game || game.adRequested) return;
-      commitChanges({ currentGame: { ...game, adRequested: true } });
-      await runWithTimeout(() => services.adGate.showOnLeaveResult(game.id), AD_TIMEOUT_MS);
+      if (game && !game.adRequested) {
+        commitChanges({ currentGame: { ...game, adRequested: true } });
+        adRequest = runWithTimeout(() => services.adGate.showOnLeaveResult(game.id), AD_TIMEOUT_MS);
+      }
+      // A repeated call waits too, so that a double tap cannot start a game under a pending ad.
+      await adRequest;
     },
 
     async shareText(text) {

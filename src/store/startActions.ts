@@ -1,6 +1,6 @@
 import { getAt } from "../game/arrays";
 import { createGame, toArchivedGame } from "../game/lifecycle";
-import { findByName, normalizeName, validateName } from "../game/players";
+import { findByName, hasDuplicateNames, normalizeName, validateName } from "../game/players";
 import type { RuleSetId } from "../game/ruleSets";
 import type { Game, Player } from "../game/types";
 import { archiveGames } from "./historyActions";
@@ -56,6 +56,9 @@ export function createStartActions(context: ActionContext, usageQueue: UsageQueu
     );
     const playerIds = players.map((player) => player.id);
     const playerNames = players.map((player) => player.name);
+    if (hasDuplicateNames(playerNames)) {
+      throw new Error(`playerNames ${playerNames.join(", ")} contain a duplicate`);
+    }
     const newPlayers = players.filter((player) => !savedPlayers.includes(player));
     replaceCurrentGame({ ruleSet, playerIds, playerNames, rematchOf: null }, newPlayers);
   }
@@ -65,10 +68,12 @@ export function createStartActions(context: ActionContext, usageQueue: UsageQueu
     const game = selectReopenableGame(state);
     if (!game) return;
     const { ruleSet, playerIds } = game;
-    const playerNames = playerIds.map(
+    const currentNames = playerIds.map(
       (playerId, index) =>
         state.players.find(({ id }) => id === playerId)?.name ?? getAt(game.playerNames, index)
     );
+    // A saved player may have been renamed to the name of a deleted one.
+    const playerNames = hasDuplicateNames(currentNames) ? game.playerNames : currentNames;
     replaceCurrentGame({ ruleSet, playerIds, playerNames, rematchOf: game.id }, []);
   }
 
