@@ -20,7 +20,8 @@ export function findChromium(): string {
     return configuredPath;
   }
 
-  const executablePath = (process.env.PATH ?? "")
+  const searchPath: string = process.env.PATH ?? "";
+  const executablePath = searchPath
     .split(path.delimiter)
     .filter((directory) => directory !== "")
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
