@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import { useColors } from "../theme/theme";
+
+/** Dims the screen behind an overlay. Screen readers skip it and use the overlay's own buttons. */
+export function Scrim({ onPress }: { onPress?: () => void }): ReactNode {
+  const colors = useColors();
+  return (
+    <Pressable
+      accessible={false}
+      aria-hidden
+      tabIndex={-1}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      onPress={onPress}
+    />
+  );
+}

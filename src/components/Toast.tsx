@@ -1,0 +1,85 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "../theme/theme";
+import { radius, spacing } from "../theme/tokens";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { ScaleIn } from "./ScaleIn";
+
+const INFO_DURATION_MS = 2500;
+const ERROR_DURATION_MS = 6000;
+
+// Clears the tab bar, the totals row and a screen's bottom button.
+const BOTTOM_OFFSET = 84;
+
+interface Toast {
+  message: string;
+  isError?: boolean;
+}
+
+type ShowToast = (toast: Toast) => void;
+
+const ToastContext = createContext<ShowToast>(() => {});
+
+export function useShowToast(): ShowToast {
+  return use(ToastContext);
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.isError ? ERROR_DURATION_MS : INFO_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View role="alert" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+          <ScaleIn key={toast.message} initialScale={0.9} style={styles.toast}>
+            <Icon name={toast.isError ? "error-outline" : "check"} size={20} color="background" />
+            <AppText variant="labelStrong" color="background" style={styles.message}>
+              {toast.message}
+            </AppText>
+          </ScaleIn>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    position: "absolute",
+    left: spacing.xl,
+    right: spacing.xl,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
+  toast: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.tile,
+    backgroundColor: colors.textPrimary,
+  },
+  message: { flexShrink: 1 },
+}));

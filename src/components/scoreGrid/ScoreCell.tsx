@@ -1,0 +1,104 @@
+import { memo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { BoxDef } from "../../game/ruleSets";
+import { EXTRA_FIVE_POINTS } from "../../game/score";
+import { formatDelta } from "../../i18n/gameText";
+import { createThemedStyles } from "../../theme/theme";
+import { radius } from "../../theme/tokens";
+import { AccessibleGroup } from "../AccessibleGroup";
+import { ScaleIn } from "../ScaleIn";
+import { Touchable } from "../Touchable";
+import { GridText } from "./GridText";
+
+interface ScoreProps {
+  value: number | null;
+  extraFiveCount: number;
+}
+
+interface ScoreCellProps extends ScoreProps {
+  box: BoxDef;
+  playerIndex: number;
+  playerName: string;
+  isActive: boolean;
+  /** Without it the cell is read-only. */
+  onPress?: (playerIndex: number, box: BoxDef) => void;
+}
+
+function Score({ value, extraFiveCount }: ScoreProps): ReactNode {
+  return (
+    <GridText variant="score" color={value ? "textPrimary" : "textSecondary"}>
+      {value ?? "–"}
+      {extraFiveCount > 0 && (
+        <GridText variant="smallFigure" color="positive" style={EXTRA_POINTS_STYLE}>
+          {formatDelta(extraFiveCount * EXTRA_FIVE_POINTS)}
+        </GridText>
+      )}
+    </GridText>
+  );
+}
+
+export const ScoreCell = memo(function ScoreCell({
+  box,
+  playerIndex,
+  value,
+  extraFiveCount,
+  playerName,
+  isActive,
+  onPress,
+}: ScoreCellProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [initialValue] = useState(value);
+
+  const names = { name: playerName, box: t(`boxes.${box.key}`) };
+  const label =
+    value === null ? t("grid.emptyCell", names) : t("grid.filledCell", { ...names, value });
+  const score = <Score value={value} extraFiveCount={extraFiveCount} />;
+
+  if (!onPress) {
+    return (
+      <AccessibleGroup label={label} style={styles.cell}>
+        {score}
+      </AccessibleGroup>
+    );
+  }
+
+  function renderContent(): ReactNode {
+    if (value === null) return <View style={[styles.outline, isActive && styles.activeOutline]} />;
+    if (value === initialValue) return score;
+    return (
+      <ScaleIn key={value} initialScale={1.6}>
+        {score}
+      </ScaleIn>
+    );
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      ignoresDoubleTap
+      style={styles.cell}
+      onPress={() => onPress(playerIndex, box)}
+    >
+      {renderContent()}
+    </Touchable>
+  );
+});
+
+// "50+1200" has to fit the narrowest column.
+const EXTRA_POINTS_STYLE = { letterSpacing: -0.6 };
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { flex: 1, alignItems: "center", justifyContent: "center" },
+  outline: {
+    flex: 1,
+    alignSelf: "stretch",
+    marginHorizontal: 5,
+    marginVertical: 3,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.cell,
+  },
+  activeOutline: { borderWidth: 2, borderColor: colors.primary },
+}));

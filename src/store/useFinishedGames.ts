@@ -1,0 +1,28 @@
+import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import type { FinishedGame } from "../game/types";
+import { EMPTY_DATA } from "../storage/savedData";
+import { listFinishedGames, selectReopenableGame, type HistorySources } from "./selectors";
+import type { AppState, LoadStatus } from "./state";
+import { useFocusedAppState } from "./useFocusedAppState";
+
+export interface FinishedGames {
+  status: LoadStatus;
+  /** In storage order, and empty unless status is "ready". */
+  games: readonly FinishedGame[];
+}
+
+function selectSources(state: AppState): HistorySources & { status: LoadStatus } {
+  const data = state.historyStatus === "ready" ? state : EMPTY_DATA;
+  return {
+    status: state.historyStatus,
+    pages: data.pages,
+    unarchivedGames: data.unarchivedGames,
+    currentGame: selectReopenableGame(data),
+  };
+}
+
+export function useFinishedGames(): FinishedGames {
+  const sources = useFocusedAppState(useShallow(selectSources));
+  return useMemo(() => ({ status: sources.status, games: listFinishedGames(sources) }), [sources]);
+}
