@@ -1,0 +1,4 @@
+import { registerApp } from "../src/startup/registerApp";
+import { devServices } from "./devServices";
+
+registerApp(devServices);

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ListCard } from "../../components/Card";
+import { StackHeader } from "../../components/headers";
+import { MenuRow } from "../../components/MenuRow";
+import { RadioIcon } from "../../components/RadioIcon";
+import { Screen, ScreenScrollView } from "../../components/Screen";
+import { LANGUAGE_NAMES, LANGUAGES } from "../../i18n/languages";
+import { useActions, useAppState } from "../../store/hooks";
+
+const OPTIONS = ["system", ...LANGUAGES] as const;
+
+export function LanguageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { updateSettings } = useActions();
+  const language = useAppState((state) => state.settings.language);
+  return (
+    <Screen>
+      <StackHeader title={t("settings.language")} />
+      <ScreenScrollView>
+        <View role="radiogroup" aria-label={t("settings.language")}>
+          <ListCard>
+            {OPTIONS.map((option) => (
+              <MenuRow
+                key={option}
+                role="radio"
+                aria-checked={option === language}
+                label={option === "system" ? t("settings.systemLanguage") : LANGUAGE_NAMES[option]}
+                trailing={<RadioIcon isSelected={option === language} />}
+                onPress={() => updateSettings({ language: option })}
+              />
+            ))}
+          </ListCard>
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from "react";
+import type { NameFieldError } from "../../components/NameField";
+import { getLatestGames } from "../../game/history";
+import {
+  findByName,
+  getLeastUsedColorIndex,
+  MAX_PLAYERS,
+  normalizeName,
+  validateName,
+} from "../../game/players";
+import type { RuleSetId } from "../../game/ruleSets";
+import type { Game } from "../../game/types";
+import { useAppState, useAppStore } from "../../store/hooks";
+import { listFinishedGames } from "../../store/selectors";
+import type { PlayerDraft } from "../../store/startActions";
+import type { AppState } from "../../store/state";
+
+export interface GameDraft {
+  ruleSet: RuleSetId;
+  players: PlayerDraft[];
+  typedName: string;
+  error: NameFieldError | null;
+  setRuleSet(ruleSet: RuleSetId): void;
+  setPlayers(players: PlayerDraft[]): void;
+  setTypedName(typedName: string): void;
+  /** Each of these returns the resulting players, or sets error and returns null. */
+  addPlayer(name: string): PlayerDraft[] | null;
+  addTypedPlayer(): PlayerDraft[] | null;
+  completePlayers(): PlayerDraft[] | null;
+}
+
+function findLastGame(state: AppState): Game | undefined {
+  return state.currentGame ?? getLatestGames(listFinishedGames(state), 1)[0];
+}
+
+/** The form state of New game, which starts from the last game's rule set and players. */
+export function useGameDraft(): GameDraft {
+  const store = useAppStore();
+  const savedPlayers = useAppState((state) => state.players);
+  const [lastGame] = useState(() => findLastGame(store.getState()));
+  const [ruleSet, setRuleSet] = useState(lastGame?.ruleSet ?? "classic");
+  const [players, setPlayerList] = useState<PlayerDraft[]>(
+    () =>
+      lastGame?.playerIds.flatMap((id) => savedPlayers.filter((player) => player.id === id)) ?? []
+  );
+  const [typedName, setTypedText] = useState("");
+  const [error, setError] = useState<NameFieldError | null>(null);
+
+  function setPlayers(nextPlayers: PlayerDraft[]): void {
+    setPlayerList(nextPlayers);
+    setError(null);
+  }
+
+  function setTypedName(text: string): void {
+    setTypedText(text);
+    setError(null);
+  }
+
+  function addPlayer(name: string): PlayerDraft[] | null {
+    const nameError =
+      players.length >= MAX_PLAYERS ? "tooManyPlayers" : validateName(name, players);
+    if (nameError) {
+      setError(nameError);
+      return null;
+    }
+    const player = findByName(savedPlayers, name) ?? {
+      name: normalizeName(name),
+      colorIndex: getLeastUsedColorIndex([...new Set([...savedPlayers, ...players])]),
+    };
+    const nextPlayers = [...players, player];
+    setPlayers(nextPlayers);
+    return nextPlayers;
+  }
+
+  function addTypedPlayer(): PlayerDraft[] | null {
+    const nextPlayers = addPlayer(typedName);
+    if (nextPlayers) setTypedText("");
+    return nextPlayers;
+  }
+
+  function completePlayers(): PlayerDraft[] | null {
+    if (normalizeName(typedName) !== "") return addTypedPlayer();
+    if (players.length > 0) return players;
+    setError("noPlayers");
+    return null;
+  }
+
+  return {
+    ruleSet,
+    players,
+    typedName,
+    error,
+    setRuleSet,
+    setPlayers,
+    setTypedName,
+    addPlayer,
+    addTypedPlayer,
+    completePlayers,
+  };
+}
