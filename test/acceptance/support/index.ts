@@ -1,0 +1,4 @@
+export * from "./driver";
+export * from "./phone";
+export * from "./scenarios";
+export * from "./time";
