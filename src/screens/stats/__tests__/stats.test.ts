@@ -1,0 +1,49 @@
+import {
+  buildActiveGameData,
+  finishGameEarly,
+  getButton,
+  listLabels,
+  openTab,
+  pressButton,
+  renderApp,
+} from "../../../../test/acceptance/support";
+import { buildFinishedGame, buildFinishedGames } from "../../../../test/builders";
+
+async function renderStats(data) {
+  await renderApp(data);
+  await openTab("Stats");
+}
+
+test("each row has all seven figures, and rows sort by wins, then average", async () => {
+  const scoresWithBonus = { fours: 12, fives: 25, sixes: 30, fiveOfAKind: 50, extraFiveCount: 1 };
+  const finishedGames = [
+    buildFinishedGame({ id: "first", scores: { Ana: { chance: 20 }, Ben: { chance: 11 } } }),
+    buildFinishedGame({ id: "second", scores: { Ana: { chance: 10 }, Ben: scoresWithBonus } }),
+  ];
+
+  await renderStats({ finishedGames });
+
+  expect(listLabels(/Win rate/)).toEqual([
+    "Ben, 1 win in 2 games, Win rate 50%, Average 131.5, Best 252, Five of a kind 2, Bonus rate 50%",
+    "Ana, 1 win in 2 games, Win rate 50%, Average 15.0, Best 20, Five of a kind 0, Bonus rate 0%",
+  ]);
+});
+
+test("the bonus rate is a dash for a player with only Yacht games", async () => {
+  await renderStats({ finishedGames: buildFinishedGames(1, { ruleSet: "yacht" }) });
+
+  expect(getButton(/^Ana, /)).toHaveAccessibleName(/Bonus rate —$/);
+});
+
+test("a game that finishes after Stats was opened is counted", async () => {
+  const activeGameData = buildActiveGameData({ scores: { Ana: { ones: 1 } } });
+  await renderStats({ ...activeGameData, finishedGames: buildFinishedGames(1) });
+  await openTab("Home");
+  await pressButton("Resume");
+  await finishGameEarly();
+  await pressButton("Home");
+
+  await openTab("Stats");
+
+  expect(getButton(/^Ana, 2 wins in 2 games/)).toBeOnTheScreen();
+});
