@@ -1,3 +1,4 @@
+const path = require("node:path");
 const { expo } = require("../app.json");
 
 // Only fields without relative paths apply to a second project root.
@@ -12,4 +13,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: ["ios", "android", "web"],
+  web: { favicon: path.resolve(__dirname, "..", expo.icon) },
 };

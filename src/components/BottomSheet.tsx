@@ -10,6 +10,7 @@ import { radius, spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Scrim } from "./Scrim";
+import { useDismissInfoToast } from "./Toast";
 import { useAndroidBack } from "./useAndroidBack";
 import { useAnnouncement } from "./useAnnouncement";
 import { SLIDE_TIMING, useSlideAnimation } from "./useSlideAnimation";
@@ -50,6 +51,7 @@ export function BottomSheet({
   const dragOffset = useSharedValue(0);
   useAndroidBack(isOpen, onClose);
   useAnnouncement(title);
+  useDismissInfoToast();
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(spacing.sm)

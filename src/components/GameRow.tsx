@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { differenceInYears } from "date-fns/differenceInYears";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,13 +15,20 @@ import { spacing } from "../theme/tokens";
 import { useIsLargeText } from "../theme/useIsLargeText";
 import { AppText } from "./AppText";
 import { PlayerAvatar } from "./Avatar";
+import { Badge } from "./Badge";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
+interface GameRowProps {
+  game: FinishedGame;
+  /** Adds the year to a date that is over a year old. A month heading makes that unnecessary. */
+  showsYear?: boolean;
+}
+
 /** A finished game in a list. It opens the game's read-only sheet. */
-export function GameRow({ game }: { game: FinishedGame }): ReactNode {
+export function GameRow({ game, showsYear }: GameRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { formatDate, formatDay } = useFormatters();
   const navigation = useNavigation<StackNavigation>();
   const todayMs = useToday();
   const isLargeText = useIsLargeText();
@@ -30,18 +38,23 @@ export function GameRow({ game }: { game: FinishedGame }): ReactNode {
   const details = [
     t(`ruleSets.${game.ruleSet}`),
     t("common.playerCount", { count: game.playerIds.length }),
-    formatRelativeDate(game.finishedAt, todayMs),
-    !isSheetFull(game) && t("common.endedEarly"),
+    showsYear && differenceInYears(todayMs, game.finishedAt) > 0
+      ? formatDate(game.finishedAt)
+      : formatDay(game.finishedAt, todayMs),
   ];
+  const endedEarly = !isSheetFull(game) && t("common.endedEarly");
   return (
     <Touchable
-      aria-label={joinText([outcome, `${winner.total}`, ...details], ", ")}
+      aria-label={joinText([outcome, `${winner.total}`, ...details, endedEarly], ", ")}
       style={styles.row}
       onPress={() => navigation.navigate("FinishedGame", { gameId: game.id })}
     >
       {!isLargeText && <PlayerAvatar playerId={winner.playerId} name={winner.name} size={36} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{outcome}</AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong">{outcome}</AppText>
+          {endedEarly && <Badge label={endedEarly} />}
+        </View>
         <AppText variant="label" color="textSecondary">
           {joinText(details)}
         </AppText>
@@ -57,5 +70,6 @@ export function GameRow({ game }: { game: FinishedGame }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 1 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   total: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginRight: -spacing.xs },
 });

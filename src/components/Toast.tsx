@@ -3,8 +3,10 @@ import {
   use,
   useEffect,
   useState,
+  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
+  type SetStateAction,
 } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -25,12 +27,16 @@ interface Toast {
   isError?: boolean;
 }
 
-type ShowToast = (toast: Toast) => void;
+const ToastContext = createContext<Dispatch<SetStateAction<Toast | null>>>(() => {});
 
-const ToastContext = createContext<ShowToast>(() => {});
-
-export function useShowToast(): ShowToast {
+export function useShowToast(): (toast: Toast) => void {
   return use(ToastContext);
+}
+
+/** Hides an informational toast on mount, so that it does not cover the caller's controls. */
+export function useDismissInfoToast(): void {
+  const setToast = use(ToastContext);
+  useEffect(() => setToast((toast) => (toast?.isError ? toast : null)), [setToast]);
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { isSameYear } from "date-fns/isSameYear";
 import { useTranslation } from "react-i18next";
 import { findSupportedLanguage } from "./languages";
 import { LOCALES } from "./locales";
@@ -8,8 +7,8 @@ import { LOCALES } from "./locales";
 interface Formatters {
   formatDate(timestamp: string): string;
   formatMonth(timestamp: string): string;
-  /** "Today", "Yesterday", or the date, with its year unless that is the year of todayMs. */
-  formatRelativeDate(timestamp: string, todayMs: number): string;
+  /** "Today", "Yesterday", or the day and month. */
+  formatDay(timestamp: string, todayMs: number): string;
   formatCount(value: number): string;
   formatAverage(value: number): string;
   formatPercent(ratio: number): string;
@@ -19,21 +18,16 @@ export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation();
   const options = { locale: LOCALES[findSupportedLanguage([i18n.language])].dateLocale };
 
-  function formatDate(timestamp: string): string {
-    return format(timestamp, t("dates.datePattern"), options);
-  }
-
-  function formatRelativeDate(timestamp: string, todayMs: number): string {
+  function formatDay(timestamp: string, todayMs: number): string {
     const ageInDays = differenceInCalendarDays(todayMs, timestamp);
     if (ageInDays === 0) return t("dates.today");
     if (ageInDays === 1) return t("dates.yesterday");
-    if (isSameYear(todayMs, timestamp)) return format(timestamp, t("dates.dayPattern"), options);
-    return formatDate(timestamp);
+    return format(timestamp, t("dates.dayPattern"), options);
   }
 
   return {
-    formatDate,
-    formatRelativeDate,
+    formatDay,
+    formatDate: (timestamp) => format(timestamp, t("dates.datePattern"), options),
     formatMonth: (timestamp) => format(timestamp, t("dates.monthPattern"), options),
     formatCount: (value) => t("numbers.count", { value }),
     formatAverage: (value) => t("numbers.average", { value }),

@@ -70,7 +70,7 @@ export const PlayerColumn = memo(function PlayerColumn({
           />
         );
       case "bonus":
-        return <BonusCell name={playerName} score={score} />;
+        return <BonusCell name={playerName} score={score} isFinal={!onCellPress} />;
       case "lowerTotal":
         return <LowerTotalCell name={playerName} score={score} />;
     }

@@ -17,6 +17,9 @@ const ROW_HEIGHTS = {
   lowerTotal: { min: 28, max: 40 },
 };
 
+// Read-only cells are not touch targets, so their rows can be lower.
+const MIN_READ_ONLY_ROW_HEIGHT = 28;
+
 const MAX_LABEL_SHARE = 0.4;
 const PREFERRED_COLUMN_COUNT = 4;
 /** The visible part of the next column when the columns scroll. */
@@ -55,9 +58,10 @@ function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-function listRows(ruleSet: RuleSetId, scale: number): GridRow[] {
+function listRows(ruleSet: RuleSetId, scale: number, isEditable: boolean): GridRow[] {
   function getStyle(kind: RowKind): ViewStyle {
-    const { min, max } = ROW_HEIGHTS[kind];
+    const { max } = ROW_HEIGHTS[kind];
+    const min = isEditable ? ROW_HEIGHTS[kind].min : MIN_READ_ONLY_ROW_HEIGHT;
     // With flexGrow in proportion to the range, all rows reach their maximum together.
     return { height: min * scale, flexGrow: max - min };
   }
@@ -69,7 +73,7 @@ function listRows(ruleSet: RuleSetId, scale: number): GridRow[] {
       .filter((box) => box.section === section)
       .flatMap((box): GridRow[] => [
         { key: box.key, kind: "box", box, style: getStyle("box") },
-        ...(isExtraFiveBox(ruleSet, box.key) ? [createRow("extraFive")] : []),
+        ...(isEditable && isExtraFiveBox(ruleSet, box.key) ? [createRow("extraFive")] : []),
       ]);
   }
   return [
@@ -107,7 +111,7 @@ export function computeGridLayout({
   const labelWidth = Math.round(unscaledLabelWidth * scale);
   const viewportWidth = width - labelWidth;
   const visibleColumnCount = countVisibleColumns(viewportWidth / scale, playerCount);
-  const rows = listRows(ruleSet, scale).filter((row) => isEditable || row.kind !== "extraFive");
+  const rows = listRows(ruleSet, scale, isEditable);
   const maxRowsHeight = rows.reduce((height, row) => height + ROW_HEIGHTS[row.kind].max, 0);
   return {
     rows,

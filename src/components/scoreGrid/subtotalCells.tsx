@@ -41,17 +41,21 @@ export function UpperTotalCell({
   );
 }
 
-export function BonusCell({ name, score }: SubtotalCellProps): ReactNode {
+export function BonusCell({
+  name,
+  score,
+  isFinal,
+}: SubtotalCellProps & { isFinal: boolean }): ReactNode {
   const { t } = useTranslation();
   const { bonus, needForBonus: points, isBonusReachable } = score;
-  if (bonus > 0) {
+  if (bonus > 0 || isFinal) {
     return (
       <AccessibleGroup
         label={t("grid.playerBonus", { name, bonus })}
         style={[styles.cell, styles.inline]}
       >
-        <Icon name="check-circle" size={14} color="positive" />
-        <GridText variant="figure" color="positive">
+        {bonus > 0 && <Icon name="check-circle" size={14} color="positive" />}
+        <GridText variant="figure" color={bonus > 0 ? "positive" : "textSecondary"}>
           {bonus}
         </GridText>
       </AccessibleGroup>

@@ -32,7 +32,7 @@ export function RecentGames({
       </SectionHeading>
       <ListCard>
         {getLatestGames(games, RECENT_GAME_COUNT).map((game) => (
-          <GameRow key={game.id} game={game} />
+          <GameRow key={game.id} game={game} showsYear />
         ))}
       </ListCard>
     </>

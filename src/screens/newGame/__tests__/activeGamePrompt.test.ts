@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import {
   buildActiveGameData,
+  doublePressButton,
   getButton,
   listLabels,
   pressButton,
@@ -71,4 +72,13 @@ test("Cancel returns to the unchanged form", async () => {
   await pressButton("Cancel");
 
   expect(screen.getByRole("radio", { name: "Yacht" })).toBeChecked();
+});
+
+test("a double tap on Finish it and start finishes only the first game", async () => {
+  await renderPrompt();
+
+  await doublePressButton("Finish it and start");
+  await pressButton("Back");
+
+  expect(listLabels(/played solo/)).toHaveLength(1);
 });

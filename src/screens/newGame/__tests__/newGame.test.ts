@@ -10,6 +10,7 @@ import {
   expectHomeScreen,
   getNameField,
   listLabels,
+  openTab,
   pressButton,
   pressButtons,
   renderApp,
@@ -75,7 +76,7 @@ describe("player names", () => {
   });
 
   test("names that look like markup or code reach the Sheet as text", async () => {
-    const names = ["<b>&", "{{value}}", "$t(tabs.Home)", "constructor", "🎲"];
+    const names = ["<b>&", "{{value}}", "$t(tabs.Home)", "$&", "constructor", "🎲"];
     await renderNewGame();
     await addPlayers(...names);
 
@@ -203,6 +204,15 @@ describe("Start", () => {
     await addPlayers("Ana");
 
     await pressButtons("Start", "Back");
+
+    expectHomeScreen();
+  });
+
+  test("leaves Home beneath the Sheet when New game was opened from History", async () => {
+    await renderApp({ players: buildPlayers(["Ana"]) });
+    await openTab("History");
+
+    await pressButtons("New game", "Add Ana", "Start", "Back");
 
     expectHomeScreen();
   });

@@ -4,7 +4,9 @@ import { createDelayedAdGate, createFailingAdGate } from "../../../../dev/adGate
 import {
   advanceTime,
   doublePressButton,
+  enterScore,
   expectHomeScreen,
+  finishGameEarly,
   getButton,
   getHeading,
   listLabels,
@@ -108,6 +110,27 @@ test("Reopen is disabled while an ad is pending", async () => {
   await pressButton("Home");
 
   expect(getButton("Reopen game")).toBeDisabled();
+});
+
+test("the system's back action does not override a Rematch that waits for its ad", async () => {
+  await renderResultWithAd(showDelayedAd);
+  await pressButton("Rematch");
+
+  await pressSystemBack();
+  await advanceTime(AD_DURATION_MS);
+
+  expectEmptySheet();
+});
+
+test("a rematch gets an ad of its own", async () => {
+  const { adGate } = await renderResult();
+  await pressButton("Rematch");
+  await enterScore("Ana", "Ones", 3);
+  await finishGameEarly();
+
+  await pressButton("Home");
+
+  expect(new Set(adGate.showOnLeaveResult.mock.calls.flat()).size).toBe(2);
 });
 
 test("a double tap on Rematch requests one ad and opens one Sheet", async () => {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  doublePressButton,
   getButton,
   getHeading,
   listLabels,
@@ -109,6 +110,16 @@ describe("Restore a backup", () => {
     await pressSystemBack();
 
     expect(screen.getByText("100 of 150")).toBeOnTheScreen();
+  });
+
+  test("restores once on a double tap", async () => {
+    await pickBackup(await renderSettings());
+
+    await doublePressButton("Restore");
+    await pressButtons("OK", "Back");
+    await openTab("History");
+
+    expect(listLabels(/^Ana won/)).toHaveLength(3);
   });
 
   test("has nothing to add the second time", async () => {
