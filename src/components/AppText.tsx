@@ -16,7 +16,9 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const colors = useColors();
-  return <Text style={[styles[variant], { color: colors[color] }, style]} {...props} />;
+  return (
+    <Text style={[styles.text, styles[variant], { color: colors[color] }, style]} {...props} />
+  );
 }
 
-const styles = StyleSheet.create(typography);
+const styles = StyleSheet.create({ ...typography, text: { minWidth: 0 } });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import { createThemedStyles } from "../theme/theme";
 import { radius, spacing } from "../theme/tokens";
+import { useIsLargeText } from "../theme/useIsLargeText";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Scrim } from "./Scrim";
@@ -47,6 +48,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { progress, hasOpened } = useSlideAnimation(isOpen);
   const dragOffset = useSharedValue(0);
   useAndroidBack(isOpen, onClose);
@@ -90,7 +92,7 @@ export function BottomSheet({
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                {leading}
+                {!isLargeText && leading}
                 <View style={styles.titles}>
                   <AppText role="heading" variant="title">
                     {title}

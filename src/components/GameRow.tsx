@@ -7,7 +7,7 @@ import { getAt } from "../game/arrays";
 import { getWinners } from "../game/ranking";
 import { isSheetFull } from "../game/turns";
 import type { FinishedGame } from "../game/types";
-import { formatOutcome, joinText } from "../i18n/gameText";
+import { formatOutcome, joinDetails, joinText } from "../i18n/gameText";
 import { useFormatters } from "../i18n/useFormatters";
 import type { StackNavigation } from "../navigation/routes";
 import { useToday } from "../services/useToday";
@@ -52,11 +52,13 @@ export function GameRow({ game, showsYear }: GameRowProps): ReactNode {
       {!isLargeText && <PlayerAvatar playerId={winner.playerId} name={winner.name} size={36} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong">{outcome}</AppText>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {outcome}
+          </AppText>
           {endedEarly && <Badge label={endedEarly} />}
         </View>
         <AppText variant="label" color="textSecondary">
-          {joinText(details)}
+          {joinDetails(details)}
         </AppText>
       </View>
       <View style={styles.total}>
@@ -70,6 +72,7 @@ export function GameRow({ game, showsYear }: GameRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 1 },
+  title: { flexShrink: 1 },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   total: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginRight: -spacing.xs },
 });

@@ -14,6 +14,14 @@ export function joinText(
   return parts.filter(Boolean).join(separator);
 }
 
+/** Like joinText, but a line breaks only between the parts. */
+export function joinDetails(parts: readonly (string | false)[]): string {
+  return joinText(
+    parts.map((part) => part && part.replaceAll(" ", "\u00a0")),
+    "\u00a0· "
+  );
+}
+
 export function formatDelta(delta: number): string {
   if (delta === 0) return "±0";
   return delta > 0 ? `+${delta}` : `−${-delta}`;

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingRight: 3,
   },
   die: { marginRight: 7 },
-  text: { flex: 1, lineHeight: 16 },
+  text: { flex: 1, lineHeight: 14 },
 });

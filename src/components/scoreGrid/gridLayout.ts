@@ -18,7 +18,7 @@ const ROW_HEIGHTS = {
 };
 
 // Read-only cells are not touch targets, so their rows can be lower.
-const MIN_READ_ONLY_ROW_HEIGHT = 28;
+const MIN_READ_ONLY_ROW_HEIGHT = 29;
 
 const MAX_LABEL_SHARE = 0.4;
 const PREFERRED_COLUMN_COUNT = 4;
@@ -60,8 +60,8 @@ function clampValue(value: number, min: number, max: number): number {
 
 function listRows(ruleSet: RuleSetId, scale: number, isEditable: boolean): GridRow[] {
   function getStyle(kind: RowKind): ViewStyle {
-    const { max } = ROW_HEIGHTS[kind];
-    const min = isEditable ? ROW_HEIGHTS[kind].min : MIN_READ_ONLY_ROW_HEIGHT;
+    const { min: editableMin, max } = ROW_HEIGHTS[kind];
+    const min = isEditable ? editableMin : Math.min(editableMin, MIN_READ_ONLY_ROW_HEIGHT);
     // With flexGrow in proportion to the range, all rows reach their maximum together.
     return { height: min * scale, flexGrow: max - min };
   }

@@ -38,7 +38,7 @@ export function RankingChips({ game }: { game: FinishedGame }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  chips: { gap: 6, paddingHorizontal: spacing.sm, paddingBottom: 6 },
   chip: {
     flexDirection: "row",
     alignItems: "center",

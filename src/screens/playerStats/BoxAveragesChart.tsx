@@ -32,6 +32,7 @@ function BoxAverageRow({ box, average, color }: BoxAverage & { color: string }):
       }
       leading={box.face !== null && <Die face={box.face} size={20} />}
       name={text.box}
+      nameLineCount={2}
       value={text.average}
       valueWidth={34}
     >

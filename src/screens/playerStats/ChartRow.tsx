@@ -5,12 +5,13 @@ import { AppText } from "../../components/AppText";
 import { spacing } from "../../theme/tokens";
 import { useIsLargeText } from "../../theme/useIsLargeText";
 
-const NAME_WIDTH = 104;
+const NAME_WIDTH = 108;
 
 interface ChartRowProps extends PropsWithChildren {
   accessibleName: string;
   leading: ReactNode;
   name: string;
+  nameLineCount: number;
   value: string;
   /** At a fontScale of 1. The rows of one chart share it, which aligns their bars. */
   valueWidth: number;
@@ -21,6 +22,7 @@ export function ChartRow({
   accessibleName,
   leading,
   name,
+  nameLineCount,
   value,
   valueWidth,
   children,
@@ -32,7 +34,7 @@ export function ChartRow({
       <View style={styles.row}>
         <View style={[styles.row, isLargeText ? styles.fill : { width: NAME_WIDTH * fontScale }]}>
           {leading}
-          <AppText variant="label" numberOfLines={2} style={[styles.fill, styles.text]}>
+          <AppText variant="label" numberOfLines={nameLineCount} style={[styles.fill, styles.text]}>
             {name}
           </AppText>
         </View>

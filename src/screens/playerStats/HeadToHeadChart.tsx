@@ -61,6 +61,7 @@ export function HeadToHeadChart({
         <ChartRow
           key={record.opponentId}
           leading={<PlayerAvatar playerId={record.opponentId} name={row.name} size={28} />}
+          nameLineCount={1}
           valueWidth={valueWidth}
           {...row}
         >

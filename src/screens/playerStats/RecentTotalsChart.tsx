@@ -23,6 +23,8 @@ export function RecentTotalsChart({ totals, averageTotal }: RecentTotalsChartPro
   // Large figures do not fit above the bars, so they are listed below the chart.
   const isLargeText = useIsLargeText();
   const topTotal = Math.max(...totals, 1);
+  // Four digits are wider than a bar, so every other figure is raised.
+  const isStaggered = topTotal >= 1000;
   const description = t("playerStats.recentTotals", { totals: totals.join(", ") });
   return (
     <ChartCard
@@ -35,7 +37,11 @@ export function RecentTotalsChart({ totals, averageTotal }: RecentTotalsChartPro
           {totals.map((total, index) => (
             <View key={index} style={styles.column}>
               {!isLargeText && (
-                <AppText variant="smallFigure" color="textSecondary" style={styles.total}>
+                <AppText
+                  variant="smallFigure"
+                  color="textSecondary"
+                  style={[styles.total, isStaggered && index % 2 === 1 && styles.raisedTotal]}
+                >
                   {total}
                 </AppText>
               )}
@@ -65,6 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   column: { flex: 1, maxWidth: 56, gap: 2 },
   total: { marginHorizontal: -spacing.sm, fontSize: 10, textAlign: "center" },
+  raisedTotal: { marginBottom: spacing.md },
   bar: { minHeight: 3, borderRadius: 6, backgroundColor: colors.outline },
   topBar: { backgroundColor: colors.primary },
 }));

@@ -6,6 +6,7 @@ import { Avatar } from "../../components/Avatar";
 import { IconButton } from "../../components/IconButton";
 import type { Player } from "../../game/types";
 import { spacing } from "../../theme/tokens";
+import { useIsLargeText } from "../../theme/useIsLargeText";
 
 interface PlayerRowProps {
   player: Player;
@@ -19,12 +20,15 @@ export function PlayerRow({
   onDelete,
 }: PlayerRowProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <Avatar name={name} colorIndex={colorIndex} size={36} />
-      <AppText variant="bodyStrong" style={styles.name}>
-        {name}
-      </AppText>
+      <View style={styles.player}>
+        {!isLargeText && <Avatar name={name} colorIndex={colorIndex} size={36} />}
+        <AppText variant="bodyStrong" style={styles.name}>
+          {name}
+        </AppText>
+      </View>
       <IconButton
         icon="edit"
         color="textSecondary"
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1, marginLeft: spacing.md },
+  player: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  name: { flex: 1 },
 });

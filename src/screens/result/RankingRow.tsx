@@ -10,6 +10,7 @@ import type { RankedPlayer } from "../../game/ranking";
 import { joinText } from "../../i18n/gameText";
 import { spacing } from "../../theme/tokens";
 import { useIsLargeText } from "../../theme/useIsLargeText";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 const TOTAL_DIGIT_WIDTH = 18;
 
@@ -24,6 +25,7 @@ export function RankingRow({ player, topTotal, isPersonalBest }: RankingRowProps
   const { playerId, name, rank, total, isTied } = player;
   const color = usePlayerColor(playerId);
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   // Every row reserves the width of topTotal, so that the bars share one scale.
   const totalWidth = `${topTotal}`.length * TOTAL_DIGIT_WIDTH * useWindowDimensions().fontScale;
   const label = joinText(
@@ -35,14 +37,14 @@ export function RankingRow({ player, topTotal, isPersonalBest }: RankingRowProps
     ", "
   );
   return (
-    <AccessibleGroup label={label} style={styles.row}>
+    <AccessibleGroup label={label} style={[styles.row, isShortWindow && styles.compactRow]}>
       <AppText variant="score" color="textSecondary" style={styles.rank}>
         {rank}
       </AppText>
       {!isLargeText && <PlayerAvatar playerId={playerId} name={name} size={36} />}
       <View style={styles.details}>
         <View style={styles.nameRow}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {name}
           </AppText>
           {isTied && <Badge label={t("result.tied")} />}
@@ -63,6 +65,7 @@ export function RankingRow({ player, topTotal, isPersonalBest }: RankingRowProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 14 },
+  compactRow: { paddingVertical: 6 },
   rank: { minWidth: 14 },
   details: { flex: 1, gap: 5 },
   nameRow: {

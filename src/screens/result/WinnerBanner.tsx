@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Die } from "../../components/Die";
 import { Icon } from "../../components/Icon";
@@ -8,24 +8,31 @@ import { ScaleIn } from "../../components/ScaleIn";
 import { rankPlayers } from "../../game/ranking";
 import { isSheetFull } from "../../game/turns";
 import type { FinishedGame } from "../../game/types";
-import { formatOutcome, joinText } from "../../i18n/gameText";
+import { formatOutcome, joinDetails } from "../../i18n/gameText";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createThemedStyles } from "../../theme/theme";
 import { radius, spacing } from "../../theme/tokens";
+import type { TextVariant } from "../../theme/typography";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 const MAX_DISPLAY_TITLE_LENGTH = 18;
-const SHORT_WINDOW_HEIGHT = 700;
+
+function getTitleVariant(title: string, isShortWindow: boolean): TextVariant {
+  if (title.length > MAX_DISPLAY_TITLE_LENGTH) return isShortWindow ? "title" : "headline";
+  return isShortWindow ? "headline" : "display";
+}
 
 export function WinnerBanner({ game }: { game: FinishedGame }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
-  const trophySize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 36 : 56;
+  const isShortWindow = useIsShortWindow();
+  const trophySize = isShortWindow ? 36 : 56;
 
   const title = formatOutcome(t, game, "result");
   const [first, second] = rankPlayers(game);
   const margin = first && second ? first.total - second.total : 0;
-  const details = joinText([
+  const details = joinDetails([
     margin > 0 && t("result.margin", { count: margin }),
     t(`ruleSets.${game.ruleSet}`),
     formatDate(game.finishedAt),
@@ -40,11 +47,7 @@ export function WinnerBanner({ game }: { game: FinishedGame }): ReactNode {
         </View>
         <Die face={5} size={34} rotationDegrees={16} style={styles.die} />
       </ScaleIn>
-      <AppText
-        role="heading"
-        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? "headline" : "display"}
-        style={styles.text}
-      >
+      <AppText role="heading" variant={getTitleVariant(title, isShortWindow)} style={styles.text}>
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.text}>

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    gap: spacing.sm,
+    gap: 6,
   },
 });
