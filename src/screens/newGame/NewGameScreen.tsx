@@ -5,7 +5,7 @@ import { Button } from "../../components/Button";
 import { StackHeader } from "../../components/headers";
 import { Screen } from "../../components/Screen";
 import { resetStackTo, type ScreenProps } from "../../navigation/routes";
-import { useActions, useAppState } from "../../store/hooks";
+import { useAppState, useAppStore } from "../../store/hooks";
 import { selectActiveGame } from "../../store/selectors";
 import type { PlayerDraft } from "../../store/startActions";
 import { spacing } from "../../theme/tokens";
@@ -15,7 +15,7 @@ import { useGameDraft } from "./useGameDraft";
 
 export function NewGameScreen({ navigation }: ScreenProps<"NewGame">): ReactNode {
   const { t } = useTranslation();
-  const actions = useActions();
+  const { actions, getState } = useAppStore();
   const activeGame = useAppState(selectActiveGame);
   const draft = useGameDraft();
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -30,6 +30,13 @@ export function NewGameScreen({ navigation }: ScreenProps<"NewGame">): ReactNode
     openSheet();
   }
 
+  function replaceActiveGame(endGame: () => void): void {
+    // The second press of a double tap would end the game that the first one started.
+    if (selectActiveGame(getState()) !== activeGame) return;
+    endGame();
+    startGame(draft.players);
+  }
+
   function submitDraft(): void {
     const players = draft.completePlayers();
     if (!players) return;
@@ -42,14 +49,8 @@ export function NewGameScreen({ navigation }: ScreenProps<"NewGame">): ReactNode
     <ActiveGameDialog
       game={activeGame}
       onResume={openSheet}
-      onFinish={() => {
-        actions.finishGame();
-        startGame(draft.players);
-      }}
-      onAbandon={() => {
-        actions.abandonGame();
-        startGame(draft.players);
-      }}
+      onFinish={() => replaceActiveGame(actions.finishGame)}
+      onAbandon={() => replaceActiveGame(actions.abandonGame)}
       onCancel={() => setIsPromptOpen(false)}
     />
   );
