@@ -35,6 +35,7 @@ export class BackupError extends Error {
 }
 
 export interface Backup extends GameRecords {
+  invalidPlayerCount: number;
   invalidGameCount: number;
 }
 
@@ -81,9 +82,11 @@ export async function decodeBackup(fileText: string): Promise<Backup> {
     // Invalid records fail early, so only valid ones take long enough to delay a frame.
     if (records.length > 0) await yieldToEventLoop();
   }
+  const players = validateRecords(body.players, playerSchema);
   return {
-    players: validateRecords(body.players, playerSchema).records,
+    players: players.records,
     games,
+    invalidPlayerCount: players.invalidCount,
     invalidGameCount: body.games.length - games.length,
   };
 }

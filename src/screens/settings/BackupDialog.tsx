@@ -25,13 +25,17 @@ export function BackupDialog({ step, onRestore, onClose }: BackupDialogProps): R
     preview: RestorePreview,
     kind: "preview" | "nothingNew" | "done"
   ): string {
-    const { invalidGameCount } = preview.backup;
+    const { invalidGameCount, invalidPlayerCount } = preview.backup;
     const summary = t(`backup.${kind}Message`, {
       games: t("common.gameCount", { count: preview.newGameCount }),
       players: t("common.playerCount", { count: preview.newPlayerCount }),
     });
     return joinText(
-      [summary, invalidGameCount > 0 && t("backup.skipped", { count: invalidGameCount })],
+      [
+        summary,
+        invalidGameCount > 0 && t("backup.skippedGames", { count: invalidGameCount }),
+        invalidPlayerCount > 0 && t("backup.skippedPlayers", { count: invalidPlayerCount }),
+      ],
       " "
     );
   }

@@ -25,7 +25,12 @@ test.each([
   ["escaped characters", TEXT.replace(/[^ -~]/g, escapeCharacter)],
   ["unknown fields", TEXT.replaceAll('"id":', '"note":"x","id":')],
 ])("a file that was saved again with %s decodes to the same records", async (_, text) => {
-  expect(await decodeBackup(text)).toEqual({ players, games, invalidGameCount: 0 });
+  expect(await decodeBackup(text)).toEqual({
+    players,
+    games,
+    invalidPlayerCount: 0,
+    invalidGameCount: 0,
+  });
 });
 
 test.each([
@@ -57,7 +62,7 @@ test("invalid games are skipped and counted", async () => {
 
   const backup = await decodeBackup(encodeBackup({ players, games: mixedGames }, TEST_START_TIME));
 
-  expect(backup).toEqual({ players, games, invalidGameCount: 2 });
+  expect(backup).toEqual({ players, games, invalidPlayerCount: 0, invalidGameCount: 2 });
 });
 
 test("an invalid player is skipped, and that player's games are kept", async () => {
@@ -67,5 +72,10 @@ test("an invalid player is skipped, and that player's games are kept", async () 
     encodeBackup({ players: mixedPlayers, games }, TEST_START_TIME)
   );
 
-  expect(backup).toEqual({ players: [players[1]], games, invalidGameCount: 0 });
+  expect(backup).toEqual({
+    players: [players[1]],
+    games,
+    invalidPlayerCount: 1,
+    invalidGameCount: 0,
+  });
 });

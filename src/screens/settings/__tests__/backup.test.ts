@@ -140,6 +140,14 @@ describe("Restore a backup", () => {
     expect(screen.getByText(/1 damaged game in the file is skipped\.$/)).toBeOnTheScreen();
   });
 
+  test("counts the invalid players that it skips", async () => {
+    const backup = { ...JSON.parse(buildBackupText(finishedGames)), players: [{ id: "invalid" }] };
+
+    await pickBackup(await renderSettings(), createPickedFile(JSON.stringify(backup)));
+
+    expect(screen.getByText(/1 damaged player entry in the file is skipped\.$/)).toBeOnTheScreen();
+  });
+
   test("returns to Settings when the picker is canceled", async () => {
     await pickBackup(await renderSettings(), null);
 
