@@ -13,10 +13,12 @@ import { GridText } from "./GridText";
 
 interface ScoreProps {
   value: number | null;
-  extraFiveCount: number;
+  extraPoints: string | undefined;
 }
 
-interface ScoreCellProps extends ScoreProps {
+interface ScoreCellProps {
+  value: number | null;
+  extraFiveCount: number;
   box: BoxDef;
   playerIndex: number;
   playerName: string;
@@ -25,13 +27,13 @@ interface ScoreCellProps extends ScoreProps {
   onPress?: (playerIndex: number, box: BoxDef) => void;
 }
 
-function Score({ value, extraFiveCount }: ScoreProps): ReactNode {
+function Score({ value, extraPoints }: ScoreProps): ReactNode {
   return (
     <GridText variant="score" color={value ? "textPrimary" : "textSecondary"}>
       {value ?? "–"}
-      {extraFiveCount > 0 && (
+      {extraPoints !== undefined && (
         <GridText variant="smallFigure" color="positive" style={EXTRA_POINTS_STYLE}>
-          {formatDelta(extraFiveCount * EXTRA_FIVE_POINTS)}
+          {extraPoints}
         </GridText>
       )}
     </GridText>
@@ -54,11 +56,13 @@ export const ScoreCell = memo(function ScoreCell({
   const names = { name: playerName, box: t(`boxes.${box.key}`) };
   const label =
     value === null ? t("grid.emptyCell", names) : t("grid.filledCell", { ...names, value });
-  const score = <Score value={value} extraFiveCount={extraFiveCount} />;
+  const extraPoints =
+    extraFiveCount > 0 ? formatDelta(extraFiveCount * EXTRA_FIVE_POINTS) : undefined;
+  const score = <Score value={value} extraPoints={extraPoints} />;
 
   if (!onPress) {
     return (
-      <AccessibleGroup label={label} style={styles.cell}>
+      <AccessibleGroup label={label} accessibilityValue={{ text: extraPoints }} style={styles.cell}>
         {score}
       </AccessibleGroup>
     );
@@ -77,6 +81,7 @@ export const ScoreCell = memo(function ScoreCell({
   return (
     <Touchable
       aria-label={label}
+      accessibilityValue={{ text: extraPoints }}
       ignoresDoubleTap
       style={styles.cell}
       onPress={() => onPress(playerIndex, box)}
