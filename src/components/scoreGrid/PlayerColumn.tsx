@@ -8,7 +8,7 @@ import { createThemedStyles } from "../../theme/theme";
 import { ExtraFiveStepper } from "./ExtraFiveStepper";
 import type { GridLayout, GridRow } from "./gridLayout";
 import { RowFrame } from "./RowFrame";
-import { ScoreCell } from "./ScoreCell";
+import { IsActiveColumnContext, ScoreCell } from "./ScoreCell";
 import { BonusCell, LowerTotalCell, UpperTotalCell } from "./subtotalCells";
 
 export interface ColumnHandlers {
@@ -48,7 +48,6 @@ export const PlayerColumn = memo(function PlayerColumn({
             box={row.box}
             value={getBoxValue(column, row.box.key)}
             extraFiveCount={isExtraFiveBox(ruleSet, row.box.key) ? column.extraFiveCount : 0}
-            isActive={isActive}
             onPress={onCellPress}
           />
         );
@@ -78,11 +77,13 @@ export const PlayerColumn = memo(function PlayerColumn({
 
   return (
     <View collapsable={false} style={[{ width: layout.columnWidth }, isActive && styles.active]}>
-      {layout.rows.map((row) => (
-        <RowFrame key={row.key} row={row} isActive={isActive}>
-          {renderCell(row)}
-        </RowFrame>
-      ))}
+      <IsActiveColumnContext value={isActive}>
+        {layout.rows.map((row) => (
+          <RowFrame key={row.key} row={row} isActive={isActive}>
+            {renderCell(row)}
+          </RowFrame>
+        ))}
+      </IsActiveColumnContext>
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from "react";
+import { createContext, memo, use, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { BoxDef } from "../../game/ruleSets";
@@ -11,6 +11,9 @@ import { ScaleIn } from "../ScaleIn";
 import { Touchable } from "../Touchable";
 import { GridText } from "./GridText";
 
+/** A context and not a prop, so that a change of turn re-renders only the empty cells' outlines. */
+export const IsActiveColumnContext = createContext(false);
+
 interface ScoreProps {
   value: number | null;
   extraPoints: string | undefined;
@@ -22,7 +25,6 @@ interface ScoreCellProps {
   box: BoxDef;
   playerIndex: number;
   playerName: string;
-  isActive: boolean;
   /** Without it the cell is read-only. */
   onPress?: (playerIndex: number, box: BoxDef) => void;
 }
@@ -40,13 +42,18 @@ function Score({ value, extraPoints }: ScoreProps): ReactNode {
   );
 }
 
+function EmptyOutline(): ReactNode {
+  const styles = useStyles();
+  const isActive = use(IsActiveColumnContext);
+  return <View style={[styles.outline, isActive && styles.activeOutline]} />;
+}
+
 export const ScoreCell = memo(function ScoreCell({
   box,
   playerIndex,
   value,
   extraFiveCount,
   playerName,
-  isActive,
   onPress,
 }: ScoreCellProps): ReactNode {
   const { t } = useTranslation();
@@ -69,7 +76,7 @@ export const ScoreCell = memo(function ScoreCell({
   }
 
   function renderContent(): ReactNode {
-    if (value === null) return <View style={[styles.outline, isActive && styles.activeOutline]} />;
+    if (value === null) return <EmptyOutline />;
     if (value === initialValue) return score;
     return (
       <ScaleIn key={value} initialScale={1.6}>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { Button } from "../../components/Button";
@@ -20,7 +20,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const { height } = useWindowDimensions();
-  const activeGame = useAppState(selectActiveGame);
+  // Deferred, so that a score paints on the Sheet before the card beneath it re-renders.
+  const activeGame = useDeferredValue(useAppState(selectActiveGame));
   const { status, games } = useFinishedGames();
   const isHistoryEmpty = status === "ready" && games.length === 0;
 

@@ -24,6 +24,8 @@ interface SheetOverlayProps extends BottomSheetControl {
 export function SheetOverlay({ game, content, onOpen, ...control }: SheetOverlayProps): ReactNode {
   const { t } = useTranslation();
   const { setEntry, stepExtraFives, finishGame, abandonGame } = useSheetActions();
+  // control changes on close. If onSelect depended on it, a score would re-render every tile.
+  const { onClose } = control;
 
   switch (content.kind) {
     case "picker":
@@ -33,7 +35,7 @@ export function SheetOverlay({ game, content, onOpen, ...control }: SheetOverlay
           playerIndex={content.playerIndex}
           box={content.box}
           onSelect={(value) => {
-            control.onClose();
+            onClose();
             setEntry({ playerIndex: content.playerIndex, boxKey: content.box.key }, value);
           }}
           onExtraFiveStep={(delta) => stepExtraFives(content.playerIndex, delta)}
@@ -62,7 +64,7 @@ export function SheetOverlay({ game, content, onOpen, ...control }: SheetOverlay
           confirmLabel={t(isAbandon ? "sheet.abandon" : "sheet.finishNow")}
           isDestructive={isAbandon}
           onConfirm={isAbandon ? abandonGame : finishGame}
-          onCancel={control.onClose}
+          onCancel={onClose}
         />
       );
     }
