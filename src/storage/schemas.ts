@@ -1,7 +1,13 @@
 import * as v from "valibot";
 import { isAllowedExtraFiveCount } from "../game/column";
 import { MAX_NAME_LENGTH, MAX_PLAYERS, PLAYER_COLOR_COUNT } from "../game/players";
-import { BOX_KEYS, isAllowedValue, RULE_SET_IDS, type RuleSetId } from "../game/ruleSets";
+import {
+  BOX_KEYS,
+  isAllowedValue,
+  RULE_SET_IDS,
+  type BoxKey,
+  type RuleSetId,
+} from "../game/ruleSets";
 import {
   GAME_STATUSES,
   type Column,
@@ -29,6 +35,13 @@ const timestampSchema = v.pipe(
   v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/),
   v.check((timestamp) => !Number.isNaN(Date.parse(timestamp)))
 );
+
+const BOX_KEY_SET = new Set<unknown>(BOX_KEYS);
+
+/** Unlike v.array, allocates nothing for each item. 10,000 games hold about a million items. */
+function createListSchema<T>(isValidItem: (item: unknown) => boolean): Schema<T[]> {
+  return v.custom<T[]>((input) => Array.isArray(input) && input.every(isValidItem));
+}
 
 function hasValidPlayers({ playerIds, playerNames, activeIndex }: Game): boolean {
   return (
@@ -82,8 +95,8 @@ export const finishedGameSchema: Schema<FinishedGame> = v.pipe(
     finishedAt: timestampSchema,
     columns: v.array(
       v.object({
-        boxKeys: v.array(boxKeySchema),
-        values: v.array(v.number()),
+        boxKeys: createListSchema<BoxKey>((item) => BOX_KEY_SET.has(item)),
+        values: createListSchema<number>(Number.isInteger),
         extraFiveCount: v.number(),
       })
     ),
