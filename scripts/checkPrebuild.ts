@@ -2,10 +2,28 @@ import assert from "node:assert/strict";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
 
-import plist from "@expo/plist";
-import { AndroidConfig, IOSConfig } from "expo/config-plugins";
+import { AndroidConfig, type IOSConfig } from "expo/config-plugins";
 
 import { expo as appConfig } from "../app.json";
+import {
+  getStringsPath,
+  listDefinedResources,
+  listPermissions,
+  listReferencedResources,
+  listValueNames,
+  MODULE_DIRECTORY,
+  MODULE_MANIFEST,
+  readManifest,
+} from "./prebuiltAndroid";
+import {
+  EXTENSION_DIRECTORY,
+  getBuildSetting,
+  getTargetObjects,
+  readPlist,
+  readStringCatalog,
+  type PrivacyManifest,
+  type XcodeReference,
+} from "./prebuiltIos";
 import {
   deleteProject,
   findMatches,
@@ -14,9 +32,7 @@ import {
   listAndroidModuleClasses,
   listAppleModuleClasses,
   listFiles,
-  projectRoot,
   readText,
-  resolvePath,
 } from "./prebuiltProject";
 
 const LANGUAGES = ["da", "de", "en", "es", "fi", "fr", "nb", "nl", "sv"];
@@ -25,103 +41,10 @@ const APP_GROUP = `group.${appConfig.ios.bundleIdentifier}`;
 const APP_TARGET = "Fivefold";
 const WIDGET_TARGET = "FivefoldWidget";
 const APP_INFO_PLIST = "ios/Fivefold/Info.plist";
-const EXTENSION_DIRECTORY = "targets/widget";
 
 const APP_MANIFEST = "android/app/src/main/AndroidManifest.xml";
 const APP_RESOURCES = "android/app/src/main/res";
-const MODULE_DIRECTORY = "modules/home-widget/android/src/main";
-const MODULE_MANIFEST = `${MODULE_DIRECTORY}/AndroidManifest.xml`;
-const MODULE_RESOURCES = `${MODULE_DIRECTORY}/res`;
-
-interface XcodeReference {
-  value: string;
-  comment?: string;
-}
-
-interface PrivacyManifest {
-  NSPrivacyAccessedAPITypes: {
-    NSPrivacyAccessedAPIType: string;
-    NSPrivacyAccessedAPITypeReasons: string[];
-  }[];
-}
-
-interface StringCatalog {
-  strings: Record<string, { localizations: Record<string, { stringUnit: { value: string } }> }>;
-}
-
-function readPlist<Contents = Record<string, unknown>>(filePath: string): Contents {
-  return plist.parse(readText(filePath));
-}
-
-function readStringCatalog(): StringCatalog {
-  return JSON.parse(readText(`${EXTENSION_DIRECTORY}/Localizable.xcstrings`));
-}
-
-function getBuildSetting(targetName: string, settingName: string): string {
-  const { buildSettings } = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(
-    IOSConfig.XcodeUtils.getPbxproj(projectRoot),
-    { targetName, buildConfiguration: "Release" }
-  );
-  return IOSConfig.XcodeUtils.unquote(String(buildSettings[settingName]));
-}
-
-/** Returns the objects of class `isa` that the target's list `propertyName` refers to. */
-function getTargetObjects<XcodeObject>(
-  targetName: string,
-  propertyName: string,
-  isa: string
-): XcodeObject[] {
-  const project = IOSConfig.XcodeUtils.getPbxproj(projectRoot);
-  const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
-  const references: XcodeReference[] = target[propertyName];
-  return references.flatMap(({ value }) => project.hash.project.objects[isa][value] ?? []);
-}
-
-function readManifest(filePath: string): Promise<AndroidConfig.Manifest.AndroidManifest> {
-  return AndroidConfig.Manifest.readAndroidManifestAsync(resolvePath(filePath));
-}
-
-/** Returns the permissions of a manifest whose tools:node attribute equals `mergeRule`. */
-async function listPermissions(manifestPath: string, mergeRule: string): Promise<string[]> {
-  const { manifest } = await readManifest(manifestPath);
-  return (manifest["uses-permission"] ?? [])
-    .filter((permission) => permission.$["tools:node"] === mergeRule)
-    .map((permission) => permission.$["android:name"]);
-}
-
-/** Returns each `@type/name` in XML and each `R.type.name` in Kotlin as `type/name`. */
-function listReferencedResources(): string[] {
-  const xmlReferences = findMatches(listFiles(MODULE_DIRECTORY, ".xml"), /(?<="@)\w+\/\w+/g);
-  const kotlinReferences = findMatches(
-    listFiles(MODULE_DIRECTORY, ".kt"),
-    /(?<=[^.\w]R\.)\w+\.\w+/g
-  );
-  const references = [...xmlReferences, ...kotlinReferences.map((name) => name.replace(".", "/"))];
-  return [...new Set(references)].sort();
-}
-
-function listValueNames(valuesFile: string): string[] {
-  return findMatches([`${MODULE_RESOURCES}/${valuesFile}`], /(?<= name=")\w+/g);
-}
-
-/** Returns the resources of the module's default configuration as `type/name`. */
-function listDefinedResources(): string[] {
-  const fileResources = ["drawable", "layout", "xml"].flatMap((type) =>
-    listFiles(`${MODULE_RESOURCES}/${type}`, ".xml").map(
-      (filePath) => `${type}/${path.basename(filePath, ".xml")}`
-    )
-  );
-  return [
-    ...fileResources,
-    ...findMatches(listFiles(MODULE_RESOURCES, ".xml"), /(?<="@\+)id\/\w+/g),
-    ...listValueNames("values/colors.xml").map((name) => `color/${name}`),
-    ...listValueNames("values/strings.xml").map((name) => `string/${name}`),
-  ].sort();
-}
-
-function getStringsPath(language: string): string {
-  return `${MODULE_RESOURCES}/${language === "en" ? "values" : `values-${language}`}/strings.xml`;
-}
+const MAIN_ACTIVITY = `android/app/src/main/java/${appConfig.android.package.replaceAll(".", "/")}/MainActivity.kt`;
 
 before(generateProject);
 after(deleteProject);
@@ -290,6 +213,17 @@ describe("Android app", () => {
     const schemes = AndroidConfig.Scheme.getSchemesFromManifest(await readManifest(APP_MANIFEST));
 
     assert.deepEqual(schemes, ["fivefold"]);
+  });
+
+  test("MainActivity stores a new intent for getInitialURL", () => {
+    assert.match(
+      readText(MAIN_ACTIVITY),
+      /onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)\s+super\.onNewIntent\(intent\)/
+    );
+  });
+
+  test("a restored MainActivity clears the URL of its original intent", () => {
+    assert.match(readText(MAIN_ACTIVITY), /if \(savedInstanceState != null\) intent\.data = null/);
   });
 
   test("blocks the network, storage and overlay permissions", async () => {
