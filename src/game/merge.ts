@@ -1,6 +1,6 @@
 import { removeDuplicates } from "./arrays";
 import { getPlayerNames } from "./playerNames";
-import { getNameKey } from "./players";
+import { getLeastUsedColorIndex, getNameKey } from "./players";
 import type { FinishedGame, Game, Player } from "./types";
 
 export interface GameRecords {
@@ -55,6 +55,21 @@ function getPlayerNameKey(player: Player): string {
   return getNameKey(player.name);
 }
 
+/** Every phone assigns colors from 0, so a new player gives up a color that a local player has. */
+function reassignColors(newPlayers: readonly Player[], localPlayers: readonly Player[]): Player[] {
+  const localColorIndices = new Set(localPlayers.map((player) => player.colorIndex));
+  const players = [...localPlayers];
+  for (const player of newPlayers) {
+    const isTaken = localColorIndices.has(player.colorIndex);
+    players.push(
+      isTaken
+        ? { ...player, colorIndex: getLeastUsedColorIndex([...players, ...newPlayers]) }
+        : player
+    );
+  }
+  return players.slice(localPlayers.length);
+}
+
 /** The players and games of incoming that local lacks, with local player ids. */
 export function findMissingRecords(
   local: GameRecords,
@@ -67,13 +82,14 @@ export function findMissingRecords(
   const players = incoming.players.map((player) => ({ ...player, id: toLocalId(player.id) }));
   const playersWithNewId = removeDuplicates(players, getId, new Set(local.players.map(getId)));
   const localNameKeys = new Set(local.players.map(getPlayerNameKey));
+  const newPlayers = removeDuplicates(playersWithNewId, getPlayerNameKey, localNameKeys);
 
   const localGameIds = new Set(local.games.map(getId));
   // A reopened game is active here and finished in the backup.
   if (activeGame) localGameIds.add(activeGame.id);
 
   return {
-    players: removeDuplicates(playersWithNewId, getPlayerNameKey, localNameKeys),
+    players: reassignColors(newPlayers, local.players),
     games: removeDuplicates(incoming.games, getId, localGameIds).map((game) => ({
       ...game,
       playerIds: game.playerIds.map(toLocalId),

@@ -57,9 +57,7 @@ export function getInitial(name: string): string {
 }
 
 export function getLeastUsedColorIndex(players: readonly Pick<Player, "colorIndex">[]): number {
-  const useCounts = Array.from(
-    { length: PLAYER_COLOR_COUNT },
-    (_, colorIndex) => players.filter((player) => player.colorIndex === colorIndex).length
-  );
+  const useCounts = new Array<number>(PLAYER_COLOR_COUNT).fill(0);
+  for (const { colorIndex } of players) useCounts[colorIndex] = (useCounts[colorIndex] ?? 0) + 1;
   return useCounts.indexOf(Math.min(...useCounts));
 }

@@ -25,6 +25,7 @@ export const nativeBackupFiles: BackupFiles = {
 
   async pickFile() {
     // No MIME filter: mail and cloud apps often label a JSON file application/octet-stream.
+    // pickFileAsync reports a failure of the picker itself as a cancellation.
     const { result: file } = await File.pickFileAsync();
     return file && { byteCount: file.size, readText: () => file.text() };
   },

@@ -27,13 +27,17 @@ const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 const boxKeySchema = v.picklist(BOX_KEYS);
 
-const nameSchema = v.pipe(v.string(), v.regex(new RegExp(`^.{1,${MAX_NAME_LENGTH}}$`, "u")));
+const nameSchema = v.pipe(
+  v.string(),
+  v.regex(/\S/),
+  v.regex(new RegExp(`^.{1,${MAX_NAME_LENGTH}}$`, "u"))
+);
 
 // Only the form that toISOString returns, so that timestamps compare as strings.
 const timestampSchema = v.pipe(
   v.string(),
   v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/),
-  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp)))
+  v.check((timestamp) => new Date(timestamp).toJSON() === timestamp)
 );
 
 const BOX_KEY_SET = new Set<unknown>(BOX_KEYS);

@@ -1,5 +1,11 @@
 import * as fc from "fast-check";
-import { buildColumn, buildFinishedGame, buildGame, buildPlayer } from "../../../test/builders";
+import {
+  buildColumn,
+  buildFinishedGame,
+  buildGame,
+  buildPlayer,
+  buildPlayers,
+} from "../../../test/builders";
 import { findMissingRecords } from "../merge";
 
 const NO_RECORDS = { players: [], games: [] };
@@ -45,9 +51,10 @@ test("a player with an unknown id matches by name, without letter case", () => {
     { players: { x: "ANA", y: "Ben" }, games: { first: { x: "ANA", y: "Ben" } } }
   );
 
-  expect(additions).toEqual(
-    buildRecords({ players: { y: "Ben" }, games: { first: { a: "ANA", y: "Ben" } } })
-  );
+  expect(additions).toEqual({
+    ...buildRecords({ games: { first: { a: "ANA", y: "Ben" } } }),
+    players: [buildPlayer("Ben", { id: "y", colorIndex: 1 })],
+  });
 });
 
 test("a deleted local player matches by the name in a game", () => {
@@ -137,4 +144,13 @@ describe("for any overlap of ids and names", () => {
       expect(findMissingRecords(merged, null, incoming)).toEqual(NO_RECORDS);
     });
   });
+});
+
+test("a new player gives up a color that a local player has", () => {
+  const local = { players: buildPlayers(["Ana", "Ben"]), games: [] };
+  const incoming = { players: buildPlayers(["Cy", "Di", "Eve"]), games: [] };
+
+  const { players } = findMissingRecords(local, null, incoming);
+
+  expect(players.map((player) => player.colorIndex)).toEqual([3, 4, 2]);
 });
