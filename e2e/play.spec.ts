@@ -123,6 +123,26 @@ test("a double tap on a value does not open the box beneath it", async ({ page }
   await expect(page.getByRole("dialog")).toBeHidden();
 });
 
+test("a double tap on Close does not reach the sheet beneath it", async ({ page }) => {
+  await startGame(page, "Scandinavian", FOUR_NAMES);
+  await pressControls(page, "Ana, Fours, empty");
+
+  await getButton(page, "Close").dblclick({ delay: 30 });
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("a double tap on Add does not remove the added player", async ({ page }) => {
+  await pressControls(page, "New game");
+  await addPlayers(page, ["Ana", "Ben"]);
+  await page.getByLabel("Player name").fill("Chloé");
+
+  await getButton(page, "Add").dblclick({ delay: 60 });
+
+  await expect(page.getByLabel("Chloé, player 3")).toBeVisible();
+  await expect(page.getByRole("alert")).toBeHidden();
+});
+
 test("dragging a player changes the turn order", async ({ page }) => {
   await pressControls(page, "New game");
   await addPlayers(page, FOUR_NAMES);

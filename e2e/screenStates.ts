@@ -35,6 +35,10 @@ export const SCREEN_STATES = {
   "new-game": defineState(SEASON, ["New game"]),
   "new-game-empty": defineState({}, ["New game", "Start"]),
   "new-game-overfull": defineState(OVERFULL, ["New game"], (page) => addPlayers(page, ["Ida"])),
+  "new-game-discard": defineState({}, ["New game"], async (page) => {
+    await addPlayers(page, ["Ida"]);
+    await pressControls(page, "Back");
+  }),
   "new-game-prompt": defineState(SEASON, ["New game", "Start"]),
   sheet: defineState(SEASON, ["Resume"]),
   "sheet-solo": defineState(SOLO, ["Resume"]),

@@ -107,6 +107,7 @@ export function BottomSheet({
                   icon="close"
                   color="textSecondary"
                   label={t("common.close")}
+                  ignoresDoubleTap
                   onPress={onClose}
                 />
               </View>

@@ -1,5 +1,12 @@
-import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 const GUARD_SIZE = 40;
@@ -9,7 +16,17 @@ interface TapPosition {
   pageY: number;
 }
 
-export const DoubleTapGuardContext = createContext<(position: TapPosition) => void>(() => {});
+const DoubleTapGuardContext = createContext<(position: TapPosition) => void>(() => {});
+
+/** Returns a function that starts guarding the position of a press. */
+export function useDoubleTapGuard(): (event?: GestureResponderEvent) => void {
+  const setPosition = use(DoubleTapGuardContext);
+  return (event) => {
+    // A press from a screen reader or a keyboard has no position.
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (pageX && pageY) setPosition({ pageX, pageY });
+  };
+}
 
 /**
  * Briefly absorbs taps at one position, so that the second half of a double tap does not reach

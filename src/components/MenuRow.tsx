@@ -12,6 +12,7 @@ export interface MenuRowProps extends AccessibilityProps {
   trailing?: ReactNode;
   isDestructive?: boolean;
   disabled?: boolean;
+  ignoresDoubleTap?: boolean;
   onPress(): void;
 }
 

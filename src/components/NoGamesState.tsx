@@ -35,7 +35,9 @@ export function NoGamesState({ subject, status, filter }: NoGamesStateProps): Re
           <Button
             icon="add"
             label={t("common.newGame")}
-            onPress={() => navigation.navigate("NewGame")}
+            onPress={() =>
+              navigation.navigate("NewGame", filter === "all" ? undefined : { ruleSet: filter })
+            }
           />
         </EmptyState>
       ) : (

@@ -56,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 38,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 5,
     borderRadius: radius.pill,
     overflow: "hidden",
   },

@@ -19,8 +19,9 @@ import { ScaleIn } from "./ScaleIn";
 const INFO_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 
-// Clears the tab bar, the totals row and a screen's bottom button.
-const BOTTOM_OFFSET = 84;
+// An informational toast covers the Sheet's totals and none of its boxes. An error clears the tabs.
+const INFO_BOTTOM_OFFSET = 24;
+const ERROR_BOTTOM_OFFSET = 84;
 
 interface Toast {
   message: string;
@@ -43,6 +44,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const bottomOffset = toast?.isError ? ERROR_BOTTOM_OFFSET : INFO_BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
@@ -56,7 +58,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View role="alert" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View role="alert" style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
           <ScaleIn key={toast.message} initialScale={0.9} style={styles.toast}>
             <Icon name={toast.isError ? "error-outline" : "check"} size={20} color="background" />
             <AppText variant="labelStrong" color="background" style={styles.message}>

@@ -1,4 +1,4 @@
-import { use, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { DoubleTapGuardContext } from "./DoubleTapGuard";
+import { useDoubleTapGuard } from "./DoubleTapGuard";
 
 interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   style?: StyleProp<ViewStyle>;
@@ -23,12 +23,10 @@ export function Touchable({
   onPress,
   ...props
 }: TouchableProps): ReactNode {
-  const guardPosition = use(DoubleTapGuardContext);
+  const guardPress = useDoubleTapGuard();
 
   function handlePress(event?: GestureResponderEvent): void {
-    // A press from a screen reader or a keyboard has no position.
-    const { pageX, pageY } = event?.nativeEvent ?? {};
-    if (ignoresDoubleTap && pageX && pageY) guardPosition({ pageX, pageY });
+    if (ignoresDoubleTap) guardPress(event);
     onPress();
   }
 

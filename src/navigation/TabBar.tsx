@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { AppText } from "../components/AppText";
 import { Icon, type IconName } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
@@ -16,6 +16,9 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: "Rules", icon: "menu-book" },
 ];
 
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${name}`)}
               aria-selected={isSelected}
               style={styles.tab}

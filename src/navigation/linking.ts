@@ -1,5 +1,7 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import type { LinkingOptions, NavigationContainerRef } from "@react-navigation/native";
 import { Linking } from "react-native";
+import { useAppStore } from "../store/hooks";
+import { selectActiveGame } from "../store/selectors";
 import type { StackParamList } from "./routes";
 
 const LINK_PREFIX = "fivefold://";
@@ -16,17 +18,29 @@ export function createStackState(...routeNames: ("Sheet" | "NewGame")[]): {
   return { routes: ["Tabs", ...routeNames].map((name) => ({ name })) };
 }
 
-export function createLinking(hasActiveGame: () => boolean): LinkingOptions<StackParamList> {
+export function useLinkingOptions(
+  navigationRef: NavigationContainerRef<StackParamList>
+): LinkingOptions<StackParamList> {
+  const { getState } = useAppStore();
+
+  function isNewGameOpen(): boolean {
+    return navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === "NewGame";
+  }
+
+  function listRouteNames(pathWithQuery: string): ("Sheet" | "NewGame")[] {
+    const path = pathWithQuery.replace(/[?#].*/, "").replace(/^\/|\/$/g, "");
+    if (path === SHEET_PATH && selectActiveGame(getState())) return ["Sheet"];
+    return path === SHEET_PATH || path === NEW_GAME_PATH ? ["NewGame"] : [];
+  }
+
   return {
     prefixes: [LINK_PREFIX],
     // The default gives up after 150 ms, which can lose the link of a cold start.
     getInitialURL: () => Linking.getInitialURL().catch(() => null),
-    getStateFromPath(pathWithQuery) {
-      const path = pathWithQuery.replace(/[?#].*/, "").replace(/^\/|\/$/g, "");
-      if (path === SHEET_PATH && hasActiveGame()) return createStackState("Sheet");
-      if (path === SHEET_PATH || path === NEW_GAME_PATH) return createStackState("NewGame");
-      return createStackState();
-    },
+    // Reopening New game would discard what has been typed there.
+    filter: (url) =>
+      !(isNewGameOpen() && listRouteNames(url.slice(LINK_PREFIX.length)).includes("NewGame")),
+    getStateFromPath: (path) => createStackState(...listRouteNames(path)),
     // Without an action, React Navigation resets the stack, so a link never adds a second Sheet.
     getActionFromState: () => undefined,
     // Links only lead into the app: no screen has an address of its own.

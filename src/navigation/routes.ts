@@ -17,7 +17,7 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  NewGame: undefined;
+  NewGame: { ruleSet: RuleSetId } | undefined;
   Sheet: undefined;
   GameRules: { ruleSet: RuleSetId };
   Result: undefined;

@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     paddingRight: 3,
   },
   die: { marginRight: 7 },
-  text: { flex: 1, lineHeight: 14 },
+  // The negative margin gives two lines room in the lowest row.
+  text: { flex: 1, lineHeight: 17, marginVertical: -3 },
 });

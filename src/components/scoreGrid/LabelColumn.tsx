@@ -68,6 +68,6 @@ export function LabelColumn({
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingLeft: LABEL_INDENT, lineHeight: 13 },
+  hint: { paddingLeft: LABEL_INDENT, marginTop: -3 },
   subtotal: { flex: 1, justifyContent: "center", paddingLeft: LABEL_INDENT },
 });

@@ -17,7 +17,7 @@ const ROW_HEIGHTS = {
   lowerTotal: { min: 28, max: 40 },
 };
 
-// Read-only cells are not touch targets, so their rows can be lower.
+// Read-only cells are not touch targets, so rows can be lower unless compact labels wrap.
 const MIN_READ_ONLY_ROW_HEIGHT = 29;
 
 const MAX_LABEL_SHARE = 0.4;
@@ -58,10 +58,15 @@ function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-function listRows(ruleSet: RuleSetId, scale: number, isEditable: boolean): GridRow[] {
+function listRows(
+  ruleSet: RuleSetId,
+  scale: number,
+  { isEditable, isCompact }: Record<"isEditable" | "isCompact", boolean>
+): GridRow[] {
   function getStyle(kind: RowKind): ViewStyle {
     const { min: editableMin, max } = ROW_HEIGHTS[kind];
-    const min = isEditable ? editableMin : Math.min(editableMin, MIN_READ_ONLY_ROW_HEIGHT);
+    const min =
+      isEditable || isCompact ? editableMin : Math.min(editableMin, MIN_READ_ONLY_ROW_HEIGHT);
     // With flexGrow in proportion to the range, all rows reach their maximum together.
     return { height: min * scale, flexGrow: max - min };
   }
@@ -111,14 +116,15 @@ export function computeGridLayout({
   const labelWidth = Math.round(unscaledLabelWidth * scale);
   const viewportWidth = width - labelWidth;
   const visibleColumnCount = countVisibleColumns(viewportWidth / scale, playerCount);
-  const rows = listRows(ruleSet, scale, isEditable);
+  const isCompact = unscaledLabelWidth < LABEL_WIDTH.full;
+  const rows = listRows(ruleSet, scale, { isEditable, isCompact });
   const maxRowsHeight = rows.reduce((height, row) => height + ROW_HEIGHTS[row.kind].max, 0);
   return {
     rows,
     labelWidth,
     columnWidth: viewportWidth / visibleColumnCount,
     viewportWidth,
-    isCompact: unscaledLabelWidth < LABEL_WIDTH.full,
+    isCompact,
     hasHiddenColumns: visibleColumnCount < playerCount,
     headerHeight: HEADER_HEIGHT * scale,
     footerHeight: FOOTER_HEIGHT * scale,

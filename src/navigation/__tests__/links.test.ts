@@ -8,6 +8,7 @@ import {
   expectTurn,
   getButton,
   getHeading,
+  getNameField,
   openLink,
   openPicker,
   openTab,
@@ -20,6 +21,7 @@ import {
   renderSheet,
   resolveAfter,
   simulateAndroid,
+  typeName,
 } from "../../../test/acceptance/support";
 
 async function launchWithLink(url: string, data = {}) {
@@ -157,4 +159,14 @@ test("the app opens Home when getInitialURL rejects", async () => {
   await renderApp();
 
   expectHomeScreen();
+});
+
+test("a link to New game keeps the name that is being typed there", async () => {
+  await renderApp();
+  await pressButton("New game");
+  typeName("An");
+
+  await openLink("fivefold://new-game");
+
+  expect(getNameField()).toHaveDisplayValue("An");
 });

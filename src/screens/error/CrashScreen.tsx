@@ -28,7 +28,7 @@ export function CrashScreen({ onResume, onGoHome }: CrashScreenProps): ReactNode
           <Button
             variant={hasActiveGame ? "outlined" : "primary"}
             icon="home"
-            label={t("tabs.Home")}
+            label={t("result.home")}
             onPress={onGoHome}
           />
         </EmptyState>

@@ -24,7 +24,7 @@ export function AddPlayerField({ draft, onFocusChange }: AddPlayerFieldProps): R
       onFocus={() => onFocusChange(true)}
       onBlur={() => onFocusChange(false)}
       trailing={
-        <Touchable style={styles.addButton} onPress={draft.addTypedPlayer}>
+        <Touchable ignoresDoubleTap style={styles.addButton} onPress={draft.addTypedPlayer}>
           <AppText variant="labelStrong">{t("newGame.add")}</AppText>
         </Touchable>
       }

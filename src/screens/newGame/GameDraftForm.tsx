@@ -13,6 +13,9 @@ import { RuleSetCards } from "./RuleSetCards";
 import { SavedPlayerChips } from "./SavedPlayerChips";
 import type { GameDraft } from "./useGameDraft";
 
+// The heading and the first row of saved players, which complete a typed name.
+const SUGGESTIONS_HEIGHT = 92;
+
 export function GameDraftForm({ draft }: { draft: GameDraft }): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
@@ -22,7 +25,7 @@ export function GameDraftForm({ draft }: { draft: GameDraft }): ReactNode {
 
   // The keyboard shrinks the viewport, and each added player moves the name field down.
   useEffect(() => {
-    const y = fieldBottom + spacing.sm - viewportHeight;
+    const y = fieldBottom + (isFieldFocused ? SUGGESTIONS_HEIGHT : spacing.sm) - viewportHeight;
     if (y > 0 && (isFieldFocused || draft.error)) scrollViewRef.current?.scrollTo({ y });
   }, [fieldBottom, viewportHeight, isFieldFocused, draft.error, scrollViewRef]);
 

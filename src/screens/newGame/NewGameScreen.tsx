@@ -11,13 +11,15 @@ import type { PlayerDraft } from "../../store/startActions";
 import { spacing } from "../../theme/tokens";
 import { ActiveGameDialog } from "./ActiveGameDialog";
 import { GameDraftForm } from "./GameDraftForm";
+import { useDiscardDialog } from "./useDiscardDialog";
 import { useGameDraft } from "./useGameDraft";
 
-export function NewGameScreen({ navigation }: ScreenProps<"NewGame">): ReactNode {
+export function NewGameScreen({ navigation, route }: ScreenProps<"NewGame">): ReactNode {
   const { t } = useTranslation();
   const { actions, getState } = useAppStore();
   const activeGame = useAppState(selectActiveGame);
-  const draft = useGameDraft();
+  const draft = useGameDraft(route.params?.ruleSet);
+  const discardDialog = useDiscardDialog(draft.hasUnsavedNames);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
   function openSheet(): void {
@@ -56,7 +58,7 @@ export function NewGameScreen({ navigation }: ScreenProps<"NewGame">): ReactNode
   );
 
   return (
-    <Screen overlay={prompt}>
+    <Screen overlay={discardDialog ?? prompt}>
       <StackHeader title={t("common.newGame")} />
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <GameDraftForm draft={draft} />

@@ -8,8 +8,8 @@ import { RULE_SET_IDS, RULE_SETS, type RuleSetId } from "../../game/ruleSets";
 import { createThemedStyles } from "../../theme/theme";
 import { radius, spacing } from "../../theme/tokens";
 
-// Below this width, a third of the row is too narrow for the longest rule-set name.
-const MIN_EQUAL_WIDTH = 390;
+// Below this width, the three cards fit one row only with smaller text.
+const MIN_REGULAR_WIDTH = 360;
 
 interface RuleSetCardsProps {
   value: RuleSetId;
@@ -19,8 +19,8 @@ interface RuleSetCardsProps {
 export function RuleSetCards({ value, onChange }: RuleSetCardsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasEqualWidths = width / fontScale >= MIN_EQUAL_WIDTH;
+  const { width } = useWindowDimensions();
+  const isNarrow = width < MIN_REGULAR_WIDTH;
 
   function renderCard(ruleSet: RuleSetId): ReactNode {
     const { boxes, bonus } = RULE_SETS[ruleSet];
@@ -36,18 +36,14 @@ export function RuleSetCards({ value, onChange }: RuleSetCardsProps): ReactNode 
         aria-checked={isSelected}
         aria-label={t(`ruleSets.${ruleSet}`)}
         accessibilityHint={details.join(", ")}
-        style={[
-          styles.card,
-          hasEqualWidths && styles.equalWidth,
-          isSelected && styles.selectedCard,
-        ]}
+        style={[styles.card, !isNarrow && styles.regularCard, isSelected && styles.selectedCard]}
         onPress={() => onChange(ruleSet)}
       >
         <RadioIcon isSelected={isSelected} />
-        <AppText variant="figure" style={styles.name}>
+        <AppText variant="figure" style={{ fontSize: isNarrow ? 13 : 14 }}>
           {t(`ruleSets.${ruleSet}`)}
         </AppText>
-        <AppText variant="label" color="textSecondary" style={styles.details}>
+        <AppText variant="label" color="textSecondary" style={{ fontSize: isNarrow ? 11 : 12 }}>
           {details.join("\n")}
         </AppText>
       </Touchable>
@@ -67,15 +63,12 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     gap: 3,
     paddingVertical: spacing.md,
-    paddingLeft: 9,
-    paddingRight: spacing.xs,
+    paddingHorizontal: 5,
     borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: radius.tile,
     backgroundColor: colors.surface,
   },
-  equalWidth: { flexBasis: 0, paddingRight: 0 },
+  regularCard: { minWidth: "28%", paddingHorizontal: 10 },
   selectedCard: { borderColor: colors.primary },
-  name: { fontSize: 14 },
-  details: { fontSize: 12 },
 }));

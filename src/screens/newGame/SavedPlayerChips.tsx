@@ -37,6 +37,7 @@ export function SavedPlayerChips({ draft }: { draft: GameDraft }): ReactNode {
           <Touchable
             key={id}
             aria-label={t("newGame.addPlayer", { name })}
+            ignoresDoubleTap
             style={styles.chip}
             onPress={() => addSavedPlayer(name)}
           >

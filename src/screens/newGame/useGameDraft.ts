@@ -20,6 +20,8 @@ export interface GameDraft {
   players: PlayerDraft[];
   typedName: string;
   error: NameFieldError | null;
+  /** Whether leaving now would lose a name that the user typed. */
+  hasUnsavedNames: boolean;
   setRuleSet(ruleSet: RuleSetId): void;
   setPlayers(players: PlayerDraft[]): void;
   setTypedName(typedName: string): void;
@@ -34,17 +36,19 @@ function findLastGame(state: AppState): Game | undefined {
 }
 
 /** The form state of New game, which starts from the last game's rule set and players. */
-export function useGameDraft(): GameDraft {
+export function useGameDraft(initialRuleSet?: RuleSetId): GameDraft {
   const store = useAppStore();
   const savedPlayers = useAppState((state) => state.players);
   const [lastGame] = useState(() => findLastGame(store.getState()));
-  const [ruleSet, setRuleSet] = useState(lastGame?.ruleSet ?? "classic");
+  const [ruleSet, setRuleSet] = useState(initialRuleSet ?? lastGame?.ruleSet ?? "classic");
   const [players, setPlayerList] = useState<PlayerDraft[]>(
     () =>
       lastGame?.playerIds.flatMap((id) => savedPlayers.filter((player) => player.id === id)) ?? []
   );
   const [typedName, setTypedText] = useState("");
   const [error, setError] = useState<NameFieldError | null>(null);
+
+  const hasTypedName = normalizeName(typedName) !== "";
 
   function setPlayers(nextPlayers: PlayerDraft[]): void {
     setPlayerList(nextPlayers);
@@ -79,7 +83,7 @@ export function useGameDraft(): GameDraft {
   }
 
   function completePlayers(): PlayerDraft[] | null {
-    if (normalizeName(typedName) !== "") return addTypedPlayer();
+    if (hasTypedName) return addTypedPlayer();
     if (players.length > 0) return players;
     setError("noPlayers");
     return null;
@@ -90,6 +94,7 @@ export function useGameDraft(): GameDraft {
     players,
     typedName,
     error,
+    hasUnsavedNames: hasTypedName || players.some(({ name }) => !findByName(savedPlayers, name)),
     setRuleSet,
     setPlayers,
     setTypedName,

@@ -14,14 +14,20 @@ import { ChartRow } from "./ChartRow";
 interface BoxAveragesChartProps {
   playerId: string;
   boxAverages: BoxAverage[];
+  hasPar: boolean;
 }
 
-function BoxAverageRow({ box, average, color }: BoxAverage & { color: string }): ReactNode {
+interface BoxAverageRowProps extends BoxAverage {
+  color: string;
+  hasPar: boolean;
+}
+
+function BoxAverageRow({ box, average, color, hasPar }: BoxAverageRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatAverage } = useFormatters();
   const maxValue = Math.max(...box.getAllowedValues());
-  const par = box.face === null ? null : PAR_DICE_COUNT * box.face;
+  const par = hasPar && box.face !== null ? PAR_DICE_COUNT * box.face : null;
   const text = { box: t(`boxes.${box.key}`), average: formatAverage(average) };
   return (
     <ChartRow
@@ -42,13 +48,20 @@ function BoxAverageRow({ box, average, color }: BoxAverage & { color: string }):
   );
 }
 
-export function BoxAveragesChart({ playerId, boxAverages }: BoxAveragesChartProps): ReactNode {
+export function BoxAveragesChart({
+  playerId,
+  boxAverages,
+  hasPar,
+}: BoxAveragesChartProps): ReactNode {
   const { t } = useTranslation();
   const color = usePlayerColor(playerId);
   return (
-    <ChartCard title={t("playerStats.boxAverages")} legend={t("playerStats.parLegend")}>
+    <ChartCard
+      title={t("playerStats.boxAverages")}
+      legend={hasPar ? t("playerStats.parLegend") : undefined}
+    >
       {boxAverages.map(({ box, average }) => (
-        <BoxAverageRow key={box.key} box={box} average={average} color={color} />
+        <BoxAverageRow key={box.key} box={box} average={average} color={color} hasPar={hasPar} />
       ))}
     </ChartCard>
   );

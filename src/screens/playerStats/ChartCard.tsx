@@ -6,7 +6,7 @@ import { spacing } from "../../theme/tokens";
 
 interface ChartCardProps extends PropsWithChildren {
   title: string;
-  legend: string;
+  legend?: string;
   hasAccent?: boolean;
 }
 

@@ -48,7 +48,7 @@ export function ResultScreen({ navigation }: ScreenProps<"Result">): ReactNode {
         <Button
           variant="tonal"
           icon="home"
-          label={t("tabs.Home")}
+          label={t("result.home")}
           disabled={isLeaving}
           onPress={() => navigation.goBack()}
         />

@@ -12,7 +12,7 @@ export function RulesScreen(): ReactNode {
   return (
     <Screen isTab>
       <TabHeader title={t("tabs.Rules")} />
-      <RulesContent initialRuleSet={lastRuleSet} />
+      <RulesContent key={lastRuleSet} initialRuleSet={lastRuleSet} />
     </Screen>
   );
 }

@@ -21,15 +21,19 @@ export function BackupDialog({ step, onRestore, onClose }: BackupDialogProps): R
   const { t } = useTranslation();
   const colors = useColors();
 
+  function describeAdditions({ newGameCount, newPlayerCount }: RestorePreview): string {
+    const games = t("common.gameCount", { count: newGameCount });
+    const players = t("common.playerCount", { count: newPlayerCount });
+    if (newPlayerCount === 0) return games;
+    return newGameCount === 0 ? players : t("backup.gamesAndPlayers", { games, players });
+  }
+
   function describeRestore(
     preview: RestorePreview,
     kind: "preview" | "nothingNew" | "done"
   ): string {
     const { invalidGameCount, invalidPlayerCount } = preview.backup;
-    const summary = t(`backup.${kind}Message`, {
-      games: t("common.gameCount", { count: preview.newGameCount }),
-      players: t("common.playerCount", { count: preview.newPlayerCount }),
-    });
+    const summary = t(`backup.${kind}Message`, { additions: describeAdditions(preview) });
     return joinText(
       [
         summary,

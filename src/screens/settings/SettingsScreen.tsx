@@ -27,11 +27,9 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
   const historyStatus = useAppState((state) => state.historyStatus);
   const { step, saveBackup, pickBackup, restoreBackup, closeFlow } = useBackupFlow();
 
-  const backupRowProps = {
-    disabled: historyStatus !== "ready",
-    hint: historyStatus === "loading" && !step ? t("history.loading") : undefined,
-  };
-  const hasHistoryFailed = historyStatus !== "ready" && historyStatus !== "loading";
+  const isHistoryReady = historyStatus === "ready";
+  const loadingHint = historyStatus === "loading" && !step ? t("history.loading") : undefined;
+  const hasHistoryFailed = !isHistoryReady && historyStatus !== "loading";
 
   return (
     <Screen
@@ -89,14 +87,16 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
           <LinkRow
             icon="save-alt"
             label={t("backup.save")}
+            hint={loadingHint ?? t("backup.saveHint")}
+            disabled={!isHistoryReady}
             onPress={saveBackup}
-            {...backupRowProps}
           />
           <LinkRow
             icon="restore"
             label={t("backup.restore")}
+            hint={loadingHint}
+            disabled={!isHistoryReady}
             onPress={pickBackup}
-            {...backupRowProps}
           />
           <SwitchRow
             setting="analyticsConsent"

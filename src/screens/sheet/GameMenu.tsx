@@ -20,6 +20,7 @@ export function GameMenu({ canFinish, onFinish, onAbandon, ...control }: GameMen
           label={t("sheet.finishNow")}
           hint={t(canFinish ? "sheet.finishHint" : "sheet.finishUnavailable")}
           disabled={!canFinish}
+          ignoresDoubleTap
           onPress={onFinish}
         />
         <MenuRow
@@ -27,6 +28,7 @@ export function GameMenu({ canFinish, onFinish, onAbandon, ...control }: GameMen
           label={t("sheet.abandon")}
           hint={t("sheet.abandonHint")}
           isDestructive
+          ignoresDoubleTap
           onPress={onAbandon}
         />
       </View>

@@ -27,7 +27,7 @@ export function LastEntry({ game }: { game: CurrentGame }): ReactNode {
       <GridText variant="overline" color="textSecondary" style={styles.heading}>
         {t("grid.lastEntry")}
       </GridText>
-      <GridText variant="captionStrong" numberOfLines={2} style={styles.change}>
+      <GridText variant="captionStrong" numberOfLines={2}>
         {describeChange(game.playerNames.map(abbreviateName))}
       </GridText>
     </AccessibleGroup>
@@ -36,5 +36,4 @@ export function LastEntry({ game }: { game: CurrentGame }): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { fontSize: 10 },
-  change: { lineHeight: 14 },
 });

@@ -3,12 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { PlayerAvatar, usePlayerColor } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
 import { Bar } from "../../components/Bar";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import type { StatsRow } from "../../game/stats";
+import { joinText } from "../../i18n/gameText";
 import { useFormatters } from "../../i18n/useFormatters";
+import { useAppState } from "../../store/hooks";
 import { spacing } from "../../theme/tokens";
 import { useIsLargeText } from "../../theme/useIsLargeText";
 
@@ -40,6 +43,8 @@ export function StatsCard({ name, row, onPress }: StatsCardProps): ReactNode {
   const { formatAverage, formatCount, formatPercent } = useFormatters();
   const color = usePlayerColor(row.playerId);
   const isLargeText = useIsLargeText();
+  const isSaved = useAppState((state) => state.players.some(({ id }) => id === row.playerId));
+  const deletedLabel = !isSaved && t("stats.deleted");
 
   const record = t("stats.record", {
     wins: t("stats.winCount", { count: row.winCount }),
@@ -60,7 +65,7 @@ export function StatsCard({ name, row, onPress }: StatsCardProps): ReactNode {
 
   return (
     <Touchable
-      aria-label={[name, record, ...figureTexts].join(", ")}
+      aria-label={joinText([name, record, deletedLabel, ...figureTexts], ", ")}
       style={styles.container}
       onPress={onPress}
     >
@@ -74,6 +79,7 @@ export function StatsCard({ name, row, onPress }: StatsCardProps): ReactNode {
             <AppText variant="label" color="textSecondary">
               {record}
             </AppText>
+            {deletedLabel && <Badge label={deletedLabel} />}
           </View>
           {!isLargeText && <Figure isPrimary {...winRate} />}
           <Icon name="chevron-right" size={20} color="textSecondary" />
@@ -93,7 +99,7 @@ const styles = StyleSheet.create({
   container: { marginTop: spacing.sm, marginBottom: spacing.xs },
   card: { gap: 10, paddingTop: spacing.md },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  player: { flex: 1 },
+  player: { flex: 1, alignItems: "flex-start" },
   primaryFigure: { alignItems: "flex-end" },
   figures: {
     flexDirection: "row",

@@ -79,7 +79,8 @@ async function pressControl(role: string, name: Name) {
 }
 
 export const pressButton = (name: Name) => pressControl("button", name);
-export const openTab = (name: Name) => pressControl("tab", name);
+// Tabs have the button role on iOS, which is the platform of the Jest preset.
+export const openTab = pressButton;
 export const selectOption = (name: Name) => pressControl("radio", name);
 export const toggleSwitch = (name: Name) => pressControl("switch", name);
 

@@ -14,6 +14,7 @@ import {
   pressButton,
   pressButtons,
   renderApp,
+  selectOption,
   typeName,
   waitUntilIdle,
 } from "../../../../test/acceptance/support";
@@ -216,4 +217,34 @@ describe("Start", () => {
 
     expectHomeScreen();
   });
+});
+
+describe("Back with a new name in the list", () => {
+  beforeEach(async () => {
+    await renderNewGame();
+    await addPlayers("Ana");
+    await pressButton("Back");
+  });
+
+  test("keeps the name after Cancel", async () => {
+    await pressButton("Cancel");
+
+    expect(screen.getByLabelText("Ana, player 1")).toBeOnTheScreen();
+  });
+
+  test("goes Home after Discard", async () => {
+    await pressButton("Discard");
+
+    expectHomeScreen();
+  });
+});
+
+test("New game from a filter without games selects that rule set", async () => {
+  await renderApp();
+  await openTab("History");
+  await selectOption("Yacht");
+
+  await pressButton("New game");
+
+  expect(screen.getByRole("radio", { name: "Yacht" })).toBeChecked();
 });

@@ -73,3 +73,9 @@ test("a rule set that the player has not played shows the no-match state", async
 
   expect(getHeading("No Scandinavian games yet")).toBeOnTheScreen();
 });
+
+test("Yacht box averages have no par", async () => {
+  await renderPlayerStats(buildFinishedGames(1, { ruleSet: "yacht" }));
+
+  expect(listLabels(/^Sixes,/)).toEqual(["Sixes, average 24.0"]);
+});

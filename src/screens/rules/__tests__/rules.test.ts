@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { listLabels, openTab, renderApp, selectOption } from "../../../../test/acceptance/support";
+import {
+  addPlayers,
+  listLabels,
+  openTab,
+  pressButtons,
+  renderApp,
+  selectOption,
+} from "../../../../test/acceptance/support";
 
 async function renderRules(ruleSetName: string) {
   await renderApp();
@@ -36,4 +43,16 @@ test("the extra five of a kind and the joker are explained for Classic only", as
   await selectOption("Scandinavian");
 
   expect(screen.queryAllByText(headingPattern)).toHaveLength(0);
+});
+
+test("the tab follows the rule set of a newly started game", async () => {
+  await renderRules("Scandinavian");
+  await pressButtons("Home", "New game");
+  await selectOption("Yacht");
+  await addPlayers("Ana");
+  await pressButtons("Start", "Back");
+
+  await openTab("Rules");
+
+  expect(screen.getByRole("radio", { name: "Yacht" })).toBeChecked();
 });

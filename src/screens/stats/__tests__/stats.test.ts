@@ -7,10 +7,10 @@ import {
   pressButton,
   renderApp,
 } from "../../../../test/acceptance/support";
-import { buildFinishedGame, buildFinishedGames } from "../../../../test/builders";
+import { buildFinishedGame, buildFinishedGames, buildPlayers } from "../../../../test/builders";
 
 async function renderStats(data) {
-  await renderApp(data);
+  await renderApp({ players: buildPlayers(["Ana", "Ben"]), ...data });
   await openTab("Stats");
 }
 
@@ -33,6 +33,12 @@ test("the bonus rate is a dash for a player with only Yacht games", async () => 
   await renderStats({ finishedGames: buildFinishedGames(1, { ruleSet: "yacht" }) });
 
   expect(getButton(/^Ana, /)).toHaveAccessibleName(/Bonus rate —$/);
+});
+
+test("a deleted player's row says so", async () => {
+  await renderStats({ players: buildPlayers(["Ana"]), finishedGames: buildFinishedGames(1) });
+
+  expect(listLabels(/Deleted/)).toEqual([expect.stringMatching(/^Ben, /)]);
 });
 
 test("a game that finishes after Stats was opened is counted", async () => {
