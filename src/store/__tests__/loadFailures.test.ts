@@ -15,18 +15,8 @@ import {
 } from "../../../test/storeDriver";
 import { createTestServices } from "../../../test/testServices";
 import { encodeRecords } from "../../storage/records";
+import { LAUNCH_KEYS } from "./launchKeys";
 
-const LAUNCH_KEYS = [
-  "journal",
-  "players",
-  "unarchivedGames",
-  "games",
-  "entries",
-  "extraFives",
-  "undoSteps",
-  "settings",
-  "usageEvents",
-];
 const NEWER_VALUE = JSON.stringify({ version: 2, rows: [] });
 
 const currentGame = buildGame({ scores: { Ana: { ones: 3 }, Ben: {} } });

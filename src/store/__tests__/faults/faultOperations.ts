@@ -1,7 +1,7 @@
 import { encodeRecords } from "../../../storage/records";
+import { LAUNCH_KEYS } from "../launchKeys";
 import { flushWrites, killStore, relaunchStore } from "./simulation";
 
-const LAUNCH_KEYS = ["journal", "players", "unarchivedGames", "games", "entries", "undoSteps"];
 const INVALID_RECORDS = [null, 7, "text", {}, { id: "incomplete" }];
 
 export const FAULT_OPERATIONS = {
