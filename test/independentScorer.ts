@@ -2,67 +2,97 @@
 
 const FACES = [1, 2, 3, 4, 5, 6];
 
-const sumDice = (dice) => dice.reduce((sum, die) => sum + die, 0);
+function sumDice(dice) {
+  return dice.reduce((sum, die) => sum + die, 0);
+}
 
-const toDescendingDigits = (dice) => [...dice].sort((first, second) => second - first).join("");
+function countFace(dice, face) {
+  return dice.filter((die) => die === face).length;
+}
 
-/** Scores the dice that pattern captures in its named groups. The highest faces match first. */
-const scoreCapturedDice = (pattern) => (dice) => {
-  const groups = toDescendingDigits(dice).match(pattern)?.groups ?? {};
-  return sumDice([...Object.values(groups).join("")].map(Number));
-};
+/** The faces that at least minCount of the dice show. */
+function listRepeatedFaces(dice, minCount) {
+  return FACES.filter((face) => countFace(dice, face) >= minCount);
+}
 
-const scoreAllDice = (pattern) => (dice) =>
-  pattern.test(toDescendingDigits(dice)) ? sumDice(dice) : 0;
+function hasMatchingDice(dice, diceCount) {
+  return listRepeatedFaces(dice, diceCount).length > 0;
+}
 
-const scoreFixedPoints = (pattern, points) => (dice) =>
-  pattern.test(toDescendingDigits(dice)) ? points : 0;
+function hasFaces(dice, faces) {
+  return faces.every((face) => dice.includes(face));
+}
 
-const scoreFace = (face) => (dice) => sumDice(dice.filter((die) => die === face));
+function hasRunOfFour(dice) {
+  return (
+    hasFaces(dice, [1, 2, 3, 4]) || hasFaces(dice, [2, 3, 4, 5]) || hasFaces(dice, [3, 4, 5, 6])
+  );
+}
 
-const FULL_HOUSE = /^(.)\1\1(?!\1)(.)\2$|^(.)\3(?!\3)(.)\4\4$/;
-const FIVE_OF_A_KIND = /(.)\1{4}/;
+function hasRunOfFive(dice) {
+  return hasFaces(dice, [1, 2, 3, 4, 5]) || hasFaces(dice, [2, 3, 4, 5, 6]);
+}
+
+function isFullHouse(dice) {
+  const faceCounts = FACES.map((face) => countFace(dice, face));
+  return faceCounts.includes(3) && faceCounts.includes(2);
+}
+
+function scoreFace(dice, face) {
+  return face * countFace(dice, face);
+}
+
+/** The sum of the highest diceCount dice that show the same face, or 0 if there are none. */
+function scoreMatchingDice(dice, diceCount) {
+  const faces = listRepeatedFaces(dice, diceCount);
+  return faces.length > 0 ? Math.max(...faces) * diceCount : 0;
+}
+
+function scoreTwoPairs(dice) {
+  const faces = listRepeatedFaces(dice, 2);
+  return faces.length === 2 ? 2 * faces[0] + 2 * faces[1] : 0;
+}
 
 const UPPER_SCORERS = {
-  ones: scoreFace(1),
-  twos: scoreFace(2),
-  threes: scoreFace(3),
-  fours: scoreFace(4),
-  fives: scoreFace(5),
-  sixes: scoreFace(6),
+  ones: (dice) => scoreFace(dice, 1),
+  twos: (dice) => scoreFace(dice, 2),
+  threes: (dice) => scoreFace(dice, 3),
+  fours: (dice) => scoreFace(dice, 4),
+  fives: (dice) => scoreFace(dice, 5),
+  sixes: (dice) => scoreFace(dice, 6),
 };
 
 const SCORERS = {
   classic: {
     ...UPPER_SCORERS,
-    threeOfAKind: scoreAllDice(/(.)\1{2}/),
-    fourOfAKind: scoreAllDice(/(.)\1{3}/),
-    fullHouse: scoreFixedPoints(FULL_HOUSE, 25),
-    smallStraight: scoreFixedPoints(/43+2+1|54+3+2|65+4+3/, 30),
-    largeStraight: scoreFixedPoints(/54321|65432/, 40),
-    fiveOfAKind: scoreFixedPoints(FIVE_OF_A_KIND, 50),
+    threeOfAKind: (dice) => (hasMatchingDice(dice, 3) ? sumDice(dice) : 0),
+    fourOfAKind: (dice) => (hasMatchingDice(dice, 4) ? sumDice(dice) : 0),
+    fullHouse: (dice) => (isFullHouse(dice) ? 25 : 0),
+    smallStraight: (dice) => (hasRunOfFour(dice) ? 30 : 0),
+    largeStraight: (dice) => (hasRunOfFive(dice) ? 40 : 0),
+    fiveOfAKind: (dice) => (hasMatchingDice(dice, 5) ? 50 : 0),
     chance: sumDice,
   },
   scandinavian: {
     ...UPPER_SCORERS,
-    onePair: scoreCapturedDice(/(?<pair>(.)\2)/),
-    twoPairs: scoreCapturedDice(/(?<highPair>(.)\2).?(?!\2)(?<lowPair>(.)\4)/),
-    threeOfAKind: scoreCapturedDice(/(?<triple>(.)\2{2})/),
-    fourOfAKind: scoreCapturedDice(/(?<quadruple>(.)\2{3})/),
-    smallStraight: scoreFixedPoints(/54321/, 15),
-    largeStraight: scoreFixedPoints(/65432/, 20),
-    fullHouse: scoreAllDice(FULL_HOUSE),
+    onePair: (dice) => scoreMatchingDice(dice, 2),
+    twoPairs: scoreTwoPairs,
+    threeOfAKind: (dice) => scoreMatchingDice(dice, 3),
+    fourOfAKind: (dice) => scoreMatchingDice(dice, 4),
+    smallStraight: (dice) => (hasFaces(dice, [1, 2, 3, 4, 5]) ? 15 : 0),
+    largeStraight: (dice) => (hasFaces(dice, [2, 3, 4, 5, 6]) ? 20 : 0),
+    fullHouse: (dice) => (isFullHouse(dice) ? sumDice(dice) : 0),
     chance: sumDice,
-    fiveOfAKind: scoreFixedPoints(FIVE_OF_A_KIND, 50),
+    fiveOfAKind: (dice) => (hasMatchingDice(dice, 5) ? 50 : 0),
   },
   yacht: {
     ...UPPER_SCORERS,
-    fullHouse: scoreAllDice(FULL_HOUSE),
-    fourOfAKind: scoreCapturedDice(/(?<quadruple>(.)\2{3})/),
-    littleStraight: scoreFixedPoints(/54321/, 30),
-    bigStraight: scoreFixedPoints(/65432/, 30),
+    fullHouse: (dice) => (isFullHouse(dice) ? sumDice(dice) : 0),
+    fourOfAKind: (dice) => scoreMatchingDice(dice, 4),
+    littleStraight: (dice) => (hasFaces(dice, [1, 2, 3, 4, 5]) ? 30 : 0),
+    bigStraight: (dice) => (hasFaces(dice, [2, 3, 4, 5, 6]) ? 30 : 0),
     choice: sumDice,
-    yacht: scoreFixedPoints(FIVE_OF_A_KIND, 50),
+    yacht: (dice) => (hasMatchingDice(dice, 5) ? 50 : 0),
   },
 };
 
