@@ -1,11 +1,11 @@
-import { scoreRoll } from "../../../dev/rollScoring";
-import { createSampleValues } from "../../../dev/sampleGames";
-import { listAllRolls, scoreDice } from "../../../test/independentScorer";
-import { launchStoreWithValues } from "../../../test/storeDriver";
-import { TEST_START_TIME } from "../../../test/testServices";
-import { RULE_SET_IDS, RULE_SETS } from "../../game/ruleSets";
-import { getRound } from "../../game/turns";
-import { listFinishedGames } from "../selectors";
+import { RULE_SET_IDS, RULE_SETS } from "../../src/game/ruleSets";
+import { getRound } from "../../src/game/turns";
+import { listFinishedGames } from "../../src/store/selectors";
+import { listAllRolls, scoreDice } from "../../test/independentScorer";
+import { launchStoreWithValues } from "../../test/storeDriver";
+import { TEST_START_TIME } from "../../test/testServices";
+import { scoreRoll } from "../rollScoring";
+import { createSampleValues } from "../sampleGames";
 
 const OPTIONS = { gameCount: 60, seed: 1, now: new Date(TEST_START_TIME), hasActiveGame: true };
 const VALUES = createSampleValues(OPTIONS);
