@@ -5,6 +5,7 @@ import { after, before, describe, test } from "node:test";
 import { AndroidConfig, type IOSConfig } from "expo/config-plugins";
 
 import { expo as appConfig } from "../app.json";
+import { LANGUAGES } from "../src/i18n/languages";
 import {
   getStringsPath,
   listDefinedResources,
@@ -35,7 +36,7 @@ import {
   readText,
 } from "./prebuiltProject";
 
-const LANGUAGES = ["da", "de", "en", "es", "fi", "fr", "nb", "nl", "sv"];
+const SORTED_LANGUAGES = [...LANGUAGES].sort();
 const APP_GROUP = `group.${appConfig.ios.bundleIdentifier}`;
 
 const APP_TARGET = "Fivefold";
@@ -162,7 +163,7 @@ describe("iOS app", () => {
   test("declares every language", () => {
     const infoPlist = readPlist<{ CFBundleLocalizations: string[] }>(APP_INFO_PLIST);
 
-    assert.deepEqual(infoPlist.CFBundleLocalizations.sort(), LANGUAGES);
+    assert.deepEqual(infoPlist.CFBundleLocalizations.sort(), SORTED_LANGUAGES);
   });
 });
 
@@ -272,7 +273,7 @@ describe("Android app", () => {
   test("declares every language", () => {
     const localesConfig = `${APP_RESOURCES}/xml/locales_config.xml`;
 
-    assert.deepEqual(findMatches([localesConfig], /(?<=android:name=")\w+/g), LANGUAGES);
+    assert.deepEqual(findMatches([localesConfig], /(?<=android:name=")\w+/g), SORTED_LANGUAGES);
   });
 });
 
