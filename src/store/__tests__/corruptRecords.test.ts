@@ -75,10 +75,15 @@ describe.each([
     });
   });
 
-  test("is preserved in one copy and not reported again", async () => {
+  test("is preserved in exactly one copy after a restart", async () => {
     const store = await restartStore(await launchStoreWithValues(values));
 
     expect(listCorruptCopies(store.services.storage)).toEqual([values[key]]);
+  });
+
+  test("is not reported again after a restart", async () => {
+    const store = await restartStore(await launchStoreWithValues(values));
+
     expect(store.getState().lastFault).toBeNull();
   });
 });

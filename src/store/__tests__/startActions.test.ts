@@ -87,15 +87,24 @@ describe("startRematch", () => {
     expect(listFinishedGameIds(store)).toEqual([game.id]);
   });
 
-  test("uses the new name of a renamed player and the last name of a deleted one", async () => {
+  test("uses the new name of a renamed player", async () => {
     const store = await launchStore();
-    const [anaId, benId] = playShortGame(store).playerIds;
-    store.actions.deletePlayer(anaId);
+    const [, benId] = playShortGame(store).playerIds;
     store.actions.renamePlayer(benId, "Benny");
 
     store.actions.startRematch();
 
     expect(store.getState().currentGame.playerNames).toEqual(["Ana", "Benny"]);
+  });
+
+  test("uses the last name of a deleted player", async () => {
+    const store = await launchStore();
+    const [anaId] = playShortGame(store).playerIds;
+    store.actions.deletePlayer(anaId);
+
+    store.actions.startRematch();
+
+    expect(store.getState().currentGame.playerNames).toEqual(["Ana", "Ben"]);
   });
 
   test("keeps the previous names when a player took the name of a deleted one", async () => {

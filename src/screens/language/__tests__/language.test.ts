@@ -34,7 +34,18 @@ test("a phone in an unsupported language gets English", async () => {
   expect(getButton("New game")).toBeOnTheScreen();
 });
 
-test("a chosen language overrides the phone's and survives a restart", async () => {
+test("a chosen language overrides the phone's", async () => {
+  await renderApp({ finishedGames });
+  await pressButtons("Settings", "Language");
+
+  await selectOption("Deutsch");
+  await pressButtons(german.common.back, german.common.back);
+  await openTab(german.tabs.History);
+
+  expect(getHeading("März 2026")).toBeOnTheScreen();
+});
+
+test("a chosen language survives a restart", async () => {
   const services = await renderApp({ finishedGames });
   await pressButtons("Settings", "Language");
 

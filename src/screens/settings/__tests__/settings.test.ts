@@ -25,19 +25,26 @@ function expectColorScheme(colorScheme: "dark" | "light") {
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(expectedBarStyle);
 }
 
-test.each([
+describe.each([
   ["Auto-turn", true],
   ["Keep screen awake", true],
   ["Usage statistics", false],
-])("%s defaults to %s, and a change survives a restart", async (name, isOnByDefault) => {
-  const services = await renderSettings();
-  expect(screen.getByRole("switch", { name, checked: isOnByDefault })).toBeOnTheScreen();
+])("%s", (name, isOnByDefault) => {
+  test(`defaults to ${isOnByDefault}`, async () => {
+    await renderSettings();
 
-  await toggleSwitch(name);
-  await restartApp(services);
-  await pressButton("Settings");
+    expect(screen.getByRole("switch", { name, checked: isOnByDefault })).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole("switch", { name, checked: !isOnByDefault })).toBeOnTheScreen();
+  test("keeps a change across a restart", async () => {
+    const services = await renderSettings();
+
+    await toggleSwitch(name);
+    await restartApp(services);
+    await pressButton("Settings");
+
+    expect(screen.getByRole("switch", { name, checked: !isOnByDefault })).toBeOnTheScreen();
+  });
 });
 
 test("the theme is Felt dark by default, also on a phone set to light", async () => {

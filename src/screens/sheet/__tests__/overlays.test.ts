@@ -35,13 +35,20 @@ describe.each([
     expectTurn("Ana");
   });
 
-  test("is announced, and hides the grid from screen readers", async () => {
+  test("is announced", async () => {
+    await renderSheet();
+
+    await pressButtons(...buttonNames);
+
+    expect(getLastAnnouncement()).toBe(overlayName);
+  });
+
+  test("hides the grid from screen readers", async () => {
     await renderSheet();
     const cell = getButton("Ben, Ones, empty");
 
     await pressButtons(...buttonNames);
 
-    expect(getLastAnnouncement()).toBe(overlayName);
     expect(hasAriaHiddenAncestor(cell)).toBe(true);
   });
 });

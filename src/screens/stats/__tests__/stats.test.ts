@@ -9,24 +9,44 @@ import {
 } from "../../../../test/acceptance/support";
 import { buildFinishedGame, buildFinishedGames, buildPlayers } from "../../../../test/builders";
 
+const SCORES_WITH_BONUS = { fours: 12, fives: 25, sixes: 30, fiveOfAKind: 50, extraFiveCount: 1 };
+const GAMES_WITH_EQUAL_WINS = [
+  buildFinishedGame({ id: "first", scores: { Ana: { chance: 20 }, Ben: { chance: 11 } } }),
+  buildFinishedGame({ id: "second", scores: { Ana: { chance: 10 }, Ben: SCORES_WITH_BONUS } }),
+];
+
 async function renderStats(data) {
   await renderApp({ players: buildPlayers(["Ana", "Ben"]), ...data });
   await openTab("Stats");
 }
 
-test("each row has all seven figures, and rows sort by wins, then average", async () => {
-  const scoresWithBonus = { fours: 12, fives: 25, sixes: 30, fiveOfAKind: 50, extraFiveCount: 1 };
-  const finishedGames = [
-    buildFinishedGame({ id: "first", scores: { Ana: { chance: 20 }, Ben: { chance: 11 } } }),
-    buildFinishedGame({ id: "second", scores: { Ana: { chance: 10 }, Ben: scoresWithBonus } }),
-  ];
+function listRowNames() {
+  return listLabels(/Win rate/).map((label) => label.split(",")[0]);
+}
 
-  await renderStats({ finishedGames });
+test("each row has all seven figures", async () => {
+  await renderStats({ finishedGames: GAMES_WITH_EQUAL_WINS });
 
-  expect(listLabels(/Win rate/)).toEqual([
-    "Ben, 1 win in 2 games, Win rate 50%, Average 131.5, Best 252, Five of a kind 2, Bonus rate 50%",
-    "Ana, 1 win in 2 games, Win rate 50%, Average 15.0, Best 20, Five of a kind 0, Bonus rate 0%",
-  ]);
+  expect(getButton(/^Ben, /)).toHaveAccessibleName(
+    "Ben, 1 win in 2 games, Win rate 50%, Average 131.5, Best 252, Five of a kind 2, Bonus rate 50%"
+  );
+  expect(getButton(/^Ana, /)).toHaveAccessibleName(
+    "Ana, 1 win in 2 games, Win rate 50%, Average 15.0, Best 20, Five of a kind 0, Bonus rate 0%"
+  );
+});
+
+test("rows with equal wins sort by average", async () => {
+  await renderStats({ finishedGames: GAMES_WITH_EQUAL_WINS });
+
+  expect(listRowNames()).toEqual(["Ben", "Ana"]);
+});
+
+test("a row with more wins sorts before a row with a higher average", async () => {
+  const thirdGame = buildFinishedGame({ id: "third", scores: { Ana: { chance: 20 }, Ben: {} } });
+
+  await renderStats({ finishedGames: [...GAMES_WITH_EQUAL_WINS, thirdGame] });
+
+  expect(listRowNames()).toEqual(["Ana", "Ben"]);
 });
 
 test("the bonus rate is a dash for a player with only Yacht games", async () => {
