@@ -9,14 +9,18 @@ import {
   finishGameEarly,
   getButton,
   getHeading,
+  listLabels,
   openPicker,
   openTab,
   pressButton,
+  pressButtons,
   renderApp,
   renderSheet,
+  selectOption,
   setWindow,
+  typeName,
 } from "../../../test/acceptance/support";
-import { buildFinishedGames } from "../../../test/builders";
+import { buildFinishedGames, buildPlayers } from "../../../test/builders";
 import { MAX_GRID_FONT_SCALE } from "../../components/scoreGrid/gridLayout";
 
 describe("at a fontScale of 2", () => {
@@ -67,5 +71,51 @@ describe("at a fontScale of 2", () => {
     await pressButton(/^Ana, /);
 
     expect(screen.getByText("Totals, oldest first: 24, 24")).toBeOnTheScreen();
+  });
+
+  test("the Language row in Settings still shows the chosen language", async () => {
+    await renderApp({ settings: { language: "en" } });
+
+    await pressButton("Settings");
+
+    expect(within(getButton(/^Language/)).getByText("English")).toBeOnTheScreen();
+  });
+
+  test("a player can be renamed in Players", async () => {
+    await renderApp({ players: buildPlayers(["Ana"]) });
+    await pressButtons("Settings", "Players", "Rename Ana");
+
+    typeName("Anna");
+    await pressButton("Save");
+
+    expect(screen.getByText("Anna")).toBeOnTheScreen();
+  });
+
+  test("a History row still shows the winner and the total", async () => {
+    await renderApp({ finishedGames: buildFinishedGames(1) });
+
+    await openTab("History");
+
+    const row = within(getButton(/^Ana won/));
+    expect(row.getByText("Ana won")).toBeOnTheScreen();
+    expect(row.getByText("24")).toBeOnTheScreen();
+  });
+
+  test("Rules has an example for each box of the selected rule set", async () => {
+    await renderApp();
+    await openTab("Rules");
+
+    await selectOption("Scandinavian");
+
+    expect(listLabels(/^Example: /)).toHaveLength(15);
+  });
+
+  test("a finished game shows its ranking", async () => {
+    await renderApp({ finishedGames: buildFinishedGames(1) });
+    await openTab("History");
+
+    await pressButton(/^Ana won/);
+
+    expect(listLabels(/^Rank/)).toEqual(["Rank 1, Ana, 24", "Rank 2, Ben, 18"]);
   });
 });

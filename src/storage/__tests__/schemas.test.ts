@@ -17,11 +17,13 @@ test.each([
   ["no finishedAt", { finishedAt: null }],
   ["a finishedAt with a time zone offset", { finishedAt: "2026-03-01T19:00:00.000+01:00" }],
   ["a finishedAt in month 13", { finishedAt: "2026-13-01T19:00:00.000Z" }],
+  ["a finishedAt of 31 February", { finishedAt: "2026-02-31T19:00:00.000Z" }],
   ["an id of 65 characters", { id: "x".repeat(65) }],
   ["no player", { scores: {} }],
   ["nine players", { scores: Object.fromEntries([..."ABCDEFGHI"].map((name) => [name, {}])) }],
   ["a repeated player id", { scores: { Ana: {}, ANA: {} } }],
   ["a missing name", { playerNames: [] }],
+  ["a name of only spaces", { playerNames: ["   "] }],
   ["a name of 21 code points", { playerNames: ["🎲".repeat(21)] }],
   ["an activeIndex out of range", { activeIndex: 1 }],
   ["a missing column", { columns: [] }],
@@ -44,6 +46,10 @@ test.each([
   { status: "active", finishedAt: "2026-03-01T19:00:00.000Z" },
 ])("gameSchema rejects %j", (overrides) => {
   expect(v.is(gameSchema, buildGame(overrides))).toBe(false);
+});
+
+test("playerSchema rejects a name of only spaces", () => {
+  expect(v.is(playerSchema, buildPlayer("   ", { id: "player" }))).toBe(false);
 });
 
 test("playerSchema accepts every name that validateName accepts", () => {

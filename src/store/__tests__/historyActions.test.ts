@@ -84,12 +84,13 @@ describe("before the pages have loaded", () => {
     expect(listPageLengths(await restartStore(store))).toEqual([100, 51]);
   });
 
-  test("deleteGame does nothing", async () => {
+  test("deleteGame does not remove a game that has just finished", async () => {
     const store = await launchWithoutHistory(buildFinishedGames(1));
+    const { id } = playShortGame(store);
 
-    store.actions.deleteGame("game-0");
+    store.actions.deleteGame(id);
 
-    expect(listFinishedGameIds(await restartStore(store))).toEqual(["game-0"]);
+    expect(listFinishedGameIds(await restartStore(store))).toEqual(["game-0", id]);
   });
 });
 

@@ -44,6 +44,14 @@ test("a score renders its own column and the column that gets the turn", async (
   expect(listRenderedNames(columnSpy)).toEqual(["Ana", "Ben"]);
 });
 
+test("a score in turn renders exactly one cell", async () => {
+  const { cellSpy } = await renderEightPlayerSheet();
+
+  await enterScore("Ana", "Fours", 12);
+
+  expect(listRenderedNames(cellSpy)).toEqual(["Ana"]);
+});
+
 test("a score out of turn renders one column and one cell", async () => {
   const { columnSpy, cellSpy } = await renderEightPlayerSheet();
 
