@@ -21,9 +21,14 @@ export async function openApp(page, storedValues = {}) {
   await page.getByRole("heading").first().waitFor();
 }
 
+export const PHONE_INSETS = { top: 47, bottom: 34 };
+
+/** Resolves to a function that replaces the insets. */
 export async function applyPhoneInsets(page) {
   const session = await page.context().newCDPSession(page);
-  await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 47, bottom: 34 } });
+  const setInsets = (insets) => session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  await setInsets(PHONE_INSETS);
+  return setInsets;
 }
 
 export function getButton(page, name) {

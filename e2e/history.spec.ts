@@ -18,5 +18,7 @@ test("History mounts only the rows near the screen, also after Back from a game"
   await pressControls(page, "Back");
   await waitForAnimations(page);
 
-  expect(await page.getByLabel(/ won, /).count()).toBeLessThan(40);
+  const rowCount = await page.getByLabel(/ won, /).count();
+  expect(rowCount).toBeGreaterThan(5);
+  expect(rowCount).toBeLessThan(40);
 });

@@ -1,7 +1,14 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { buildStoredValues } from "../test/builders";
-import { findClippedTexts, openApp, test, waitForAnimations } from "./driver";
+import {
+  applyPhoneInsets,
+  findClippedTexts,
+  openApp,
+  PHONE_INSETS,
+  test,
+  waitForAnimations,
+} from "./driver";
 import { SCREEN_STATES } from "./screenStates";
 import { LONG_NAMES } from "./storedStates";
 
@@ -30,10 +37,12 @@ for (const theme of ["dark", "light"]) {
     test(`${stateName} is accessible and unclipped in the ${theme} theme`, async ({ page }) => {
       await openApp(page, { ...state.values, ...buildStoredValues({ settings: { theme } }) });
       await state.navigate(page);
+      const setInsets = await applyPhoneInsets(page);
 
       for (const viewport of VIEWPORTS) {
         const sizeName = `${viewport.width}x${viewport.height}`;
         await page.setViewportSize(viewport);
+        await setInsets(viewport.height === 844 ? PHONE_INSETS : {});
         await waitForAnimations(page);
         await page.screenshot({ path: `dist/screens/${sizeName}-${theme}/${stateName}.png` });
 

@@ -1,10 +1,12 @@
 import { registerApp } from "../../src/startup/registerApp";
+import { preserveCoveredScreenLayout } from "../browserLayout";
 import { devServices } from "../devServices";
 import { createMemoryStorage } from "../memoryStorage";
 import { createSampleValues } from "../sampleGames";
 
 const values = createSampleValues({ gameCount: 60, seed: 1, now: new Date(), hasActiveGame: true });
 
+preserveCoveredScreenLayout();
 registerApp({
   ...devServices,
   storage: createMemoryStorage(values),

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { getAt } from "../game/arrays";
 import { getInitial } from "../game/players";
-import { useAppState } from "../store/hooks";
+import { useStoreState } from "../store/hooks";
 import { neutralPlayerColor, playerColors, radius } from "../theme/tokens";
 import { AppText } from "./AppText";
 
@@ -17,7 +17,7 @@ function getPlayerColor(colorIndex: number | undefined): string {
 }
 
 function useColorIndex(playerId: string): number | undefined {
-  return useAppState((state) => state.players.find(({ id }) => id === playerId)?.colorIndex);
+  return useStoreState((state) => state.players.find(({ id }) => id === playerId)?.colorIndex);
 }
 
 export function usePlayerColor(playerId: string): string {

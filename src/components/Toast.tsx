@@ -19,10 +19,6 @@ import { ScaleIn } from "./ScaleIn";
 const INFO_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 
-// An informational toast covers the Sheet's totals and none of its boxes. An error clears the tabs.
-const INFO_BOTTOM_OFFSET = 24;
-const ERROR_BOTTOM_OFFSET = 84;
-
 interface Toast {
   message: string;
   isError?: boolean;
@@ -44,7 +40,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
-  const bottomOffset = toast?.isError ? ERROR_BOTTOM_OFFSET : INFO_BOTTOM_OFFSET;
+  // On the Sheet, neither position covers a box.
+  const position = toast?.isError
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + spacing.xl };
 
   useEffect(() => {
     if (!toast) return;
@@ -58,7 +57,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View role="alert" style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
+        <View role="alert" style={[styles.container, position]}>
           <ScaleIn key={toast.message} initialScale={0.9} style={styles.toast}>
             <Icon name={toast.isError ? "error-outline" : "check"} size={20} color="background" />
             <AppText variant="labelStrong" color="background" style={styles.message}>

@@ -34,7 +34,7 @@ export function Toolbar({
 export function ToolbarTitle({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
   return (
     <>
-      <AppText role="heading" variant="score" numberOfLines={1}>
+      <AppText role="heading" variant="score" numberOfLines={1} ellipsizeMode="middle">
         {title}
       </AppText>
       <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -5,7 +5,7 @@ import { isAllowedValue, RULE_SETS } from "./ruleSets";
 import { isSheetFull, moveTurn } from "./turns";
 import type { CellAddress, CurrentGame, UndoStep } from "./types";
 
-export const MAX_UNDO_STEPS = 50;
+const MAX_UNDO_STEPS = 50;
 
 export interface ChangeContext {
   autoTurn: boolean;

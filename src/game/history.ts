@@ -17,14 +17,15 @@ export function sortNewestFirst(games: readonly FinishedGame[]): FinishedGame[] 
 
 /** The first gameCount games of sortNewestFirst, without sorting the rest. */
 export function getLatestGames(games: readonly FinishedGame[], gameCount: number): FinishedGame[] {
-  // Newer games tend to be stored later, so from the end most games fail the first comparison.
-  return games.reduceRight<FinishedGame[]>(
-    (latestGames, game) =>
-      latestGames.length < gameCount || isNewerGame(game, getAt(latestGames, gameCount - 1))
-        ? sortNewestFirst([...latestGames, game]).slice(0, gameCount)
-        : latestGames,
-    []
-  );
+  let latestGames: FinishedGame[] = [];
+  // Newer games tend to be stored later, so from the end most games need only one comparison.
+  for (let index = games.length - 1; index >= 0; index--) {
+    const game = getAt(games, index);
+    const oldestGame = latestGames[gameCount - 1];
+    if (oldestGame && !isNewerGame(game, oldestGame)) continue;
+    latestGames = sortNewestFirst([...latestGames, game]).slice(0, gameCount);
+  }
+  return latestGames;
 }
 
 export function filterByRuleSet(

@@ -18,15 +18,6 @@ export function isFinished<T extends Sheet>(game: T): game is T & FinishedGame {
   return game.status === "finished";
 }
 
-export function createEmptySheet(game: Game): CurrentGame {
-  return {
-    ...game,
-    columns: game.playerIds.map(() => EMPTY_COLUMN),
-    entryTimes: game.playerIds.map(() => ({})),
-    undoSteps: [],
-  };
-}
-
 export function createGame(setup: GameSetup): CurrentGame {
   const playerCount = setup.playerIds.length;
   if (playerCount < 1 || playerCount > MAX_PLAYERS) {
@@ -35,13 +26,16 @@ export function createGame(setup: GameSetup): CurrentGame {
   if (new Set(setup.playerIds).size !== playerCount) {
     throw new Error(`playerIds ${setup.playerIds.join(", ")} contain a duplicate`);
   }
-  return createEmptySheet({
+  return {
     ...setup,
     status: "active",
     activeIndex: 0,
     finishedAt: null,
     adRequested: false,
-  });
+    columns: setup.playerIds.map(() => EMPTY_COLUMN),
+    entryTimes: setup.playerIds.map(() => ({})),
+    undoSteps: [],
+  };
 }
 
 export function finishGame(game: CurrentGame, finishedAt: string): CurrentGame {

@@ -1,16 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { Share } from "react-native";
-import { emptyAdGate } from "./adGate";
+import { noopAdGate } from "./adGate";
 import { nativeBackupFiles } from "./backupFiles";
 import type { Services } from "./types";
-import { refusingUsageSink } from "./usageSink";
+import { rejectingUsageSink } from "./usageSink";
 import { nativeWidget } from "./widget";
 
 export const platformServices: Services = {
   storage: AsyncStorage,
-  adGate: emptyAdGate,
-  usageSink: refusingUsageSink,
+  adGate: noopAdGate,
+  usageSink: rejectingUsageSink,
   widget: nativeWidget,
   backupFiles: nativeBackupFiles,
   async shareText(message) {

@@ -6,18 +6,18 @@ import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { createI18n } from "../i18n/createI18n";
 import { findSupportedLanguage, type Language } from "../i18n/languages";
-import { useAppState } from "../store/hooks";
+import { useStoreState } from "../store/hooks";
 import { ColorSchemeContext } from "../theme/theme";
 import { palettes, type ColorScheme } from "../theme/tokens";
 
 function useSelectedColorScheme(): ColorScheme {
-  const theme = useAppState((state) => state.settings.theme);
+  const theme = useStoreState((state) => state.settings.theme);
   const systemScheme = useColorScheme() === "light" ? "light" : "dark";
   return theme === "system" ? systemScheme : theme;
 }
 
 function useSelectedLanguage(): Language {
-  const language = useAppState((state) => state.settings.language);
+  const language = useStoreState((state) => state.settings.language);
   const systemLanguage = findSupportedLanguage(useLocales().map((locale) => locale.languageCode));
   return language === "system" ? systemLanguage : language;
 }

@@ -1,16 +1,10 @@
-import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect } from "react";
 import { AppState } from "react-native";
-import { useShowToast } from "../components/Toast";
-import type { StorageFault } from "../storage/database";
-import { useActions, useAppState } from "../store/hooks";
+import { useActions } from "../store/hooks";
 
-/** Loads the store, retries failed writes when the app leaves the foreground, and reports faults. */
+/** Loads the store, and retries failed writes when the app leaves the foreground. */
 export function usePersistence(): void {
-  const { t } = useTranslation();
   const { loadCollections, flushWrites } = useActions();
-  const showToast = useShowToast();
-  const lastFault = useAppState((state) => state.lastFault);
 
   useEffect(() => {
     void loadCollections();
@@ -19,11 +13,4 @@ export function usePersistence(): void {
     });
     return () => subscription.remove();
   }, [loadCollections, flushWrites]);
-
-  const reportFault = useEffectEvent((fault: StorageFault) => {
-    showToast({ message: t(`errors.${fault}`), isError: true });
-  });
-  useEffect(() => {
-    if (lastFault) reportFault(lastFault.kind);
-  }, [lastFault]);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { formatRuleSetAndRound } from "../i18n/gameText";
 import { NEW_GAME_URL, SHEET_URL } from "../navigation/linking";
 import type { Widget, WidgetSnapshot } from "../services/types";
-import { useAppState } from "../store/hooks";
+import { useStoreState } from "../store/hooks";
 import { selectActiveGame } from "../store/selectors";
 
 async function tryPublishSnapshot(widget: Widget, snapshot: WidgetSnapshot): Promise<void> {
@@ -17,8 +17,8 @@ async function tryPublishSnapshot(widget: Widget, snapshot: WidgetSnapshot): Pro
 /** Publishes a snapshot once the store has loaded, and again whenever its text changes. */
 export function useWidgetPublisher(widget: Widget): void {
   const { t } = useTranslation();
-  const isLoaded = useAppState((state) => state.loadStatus === "ready");
-  const gameText = useAppState((state) => {
+  const isLoaded = useStoreState((state) => state.loadStatus === "ready");
+  const gameText = useStoreState((state) => {
     const game = selectActiveGame(state);
     return game && formatRuleSetAndRound(t, game);
   });

@@ -31,7 +31,7 @@ export function encodeChangedCollections(previous: SavedData, next: SavedData): 
 
 export async function readCollections({
   readRecords,
-  keepRecords,
+  detectSkippedRecords,
 }: RecordReader): Promise<SavedData> {
   const [players, unarchivedGames, games, entries, extraFives, undoSteps, settings, usageEvents] =
     await Promise.all([
@@ -54,6 +54,7 @@ export async function readCollections({
     settings: settings[0] ?? EMPTY_DATA.settings,
     usageEvents,
   };
-  for (const [key, records] of Object.entries(toCollections(data))) keepRecords(key, records);
+  for (const [key, records] of Object.entries(toCollections(data)))
+    detectSkippedRecords(key, records);
   return data;
 }

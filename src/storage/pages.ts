@@ -62,7 +62,7 @@ export async function readPages(
     if (!reader.hasValue(key)) return pages;
 
     const page = removeDuplicates(games, (game) => game.id, seenIds);
-    reader.keepRecords(key, page);
+    reader.detectSkippedRecords(key, page);
     pages.push(page);
     await yieldToEventLoop();
   }

@@ -13,8 +13,8 @@ export interface RecordReader {
   readRecords<T>(key: string, schema: Schema<T>): Promise<T[]>;
   /** Whether readRecords found a value under key. */
   hasValue(key: string): boolean;
-  /** Declares which records of key are in use, after the checks across records. */
-  keepRecords(key: string, records: readonly unknown[]): void;
+  /** Adds key to corruptValues if records, the ones in use, are not all that it stores. */
+  detectSkippedRecords(key: string, records: readonly unknown[]): void;
   corruptValues: readonly CorruptValue[];
 }
 
@@ -38,12 +38,12 @@ export function createRecordReader(
     return records;
   }
 
-  function keepRecords(key: string, records: readonly unknown[]): void {
+  function detectSkippedRecords(key: string, records: readonly unknown[]): void {
     const result = results.get(key);
     if (result && (result.invalidCount > 0 || records.length < result.validCount)) {
       corruptValues.push({ key, rawValue: result.rawValue, cleanedValue: encodeRecords(records) });
     }
   }
 
-  return { readRecords, hasValue: (key) => results.has(key), keepRecords, corruptValues };
+  return { readRecords, hasValue: (key) => results.has(key), detectSkippedRecords, corruptValues };
 }

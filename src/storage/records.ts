@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import type { Schema } from "./schemas";
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 export class NewerVersionError extends Error {}
 

@@ -8,7 +8,7 @@ import { createPlayActions, type PlayActions } from "./playActions";
 import { createResultActions, type ResultActions } from "./resultActions";
 import { createSettingsActions, type SettingsActions } from "./settingsActions";
 import { createStartActions, type StartActions } from "./startActions";
-import { toLoadFailure, type ActionContext, type AppState } from "./state";
+import { toLoadFailure, type ActionContext, type StoreState } from "./state";
 import { createUsageQueue } from "./usageQueue";
 
 export interface Actions
@@ -19,12 +19,12 @@ export interface Actions
   flushWrites(): Promise<boolean>;
 }
 
-export interface AppStore extends Omit<StoreApi<AppState>, "setState"> {
+export interface AppStore extends Omit<StoreApi<StoreState>, "setState"> {
   actions: Actions;
 }
 
 export function createAppStore(services: Services): AppStore {
-  const { setState, getState, ...store } = createStore<AppState>(() => ({
+  const { setState, getState, ...store } = createStore<StoreState>(() => ({
     ...EMPTY_DATA,
     loadStatus: "loading",
     historyStatus: "loading",

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 import type { Actions, AppStore } from "./createAppStore";
-import type { AppState } from "./state";
+import type { StoreState } from "./state";
 
 export const StoreContext = createContext<AppStore | null>(null);
 
@@ -11,7 +11,7 @@ export function useAppStore(): AppStore {
   return store;
 }
 
-export function useAppState<T>(selector: (state: AppState) => T): T {
+export function useStoreState<T>(selector: (state: StoreState) => T): T {
   return useStore(useAppStore(), selector);
 }
 

@@ -16,15 +16,15 @@ interface TransientState {
   lastFault: { kind: StorageFault } | null;
 }
 
-export type AppState = SavedData & TransientState;
+export type StoreState = SavedData & TransientState;
 
 /** What the action creators share. */
 export interface ActionContext {
   services: Services;
   database: Database;
-  getState(): AppState;
+  getState(): StoreState;
   /** Changes the state in memory only. */
-  setState(changes: Partial<AppState>): void;
+  setState(changes: Partial<StoreState>): void;
   /** Changes the state and queues one atomic write. */
   commitChanges(changes: Partial<SavedData>): void;
   getTimestamp(): string;

@@ -2,8 +2,8 @@ import type { UsageEvent } from "../storage/schemas";
 import type { ActionContext } from "./state";
 import { runWithTimeout } from "./timeout";
 
-export const MAX_USAGE_EVENTS = 1000;
-export const USAGE_EVENT_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const MAX_USAGE_EVENTS = 1000;
+const USAGE_EVENT_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 export const USAGE_SINK_TIMEOUT_MS = 10_000;
 
 export interface UsageQueue {

@@ -3,8 +3,8 @@ import { useShallow } from "zustand/react/shallow";
 import type { FinishedGame } from "../game/types";
 import { EMPTY_DATA } from "../storage/savedData";
 import { listFinishedGames, selectReopenableGame, type HistorySources } from "./selectors";
-import type { AppState, LoadStatus } from "./state";
-import { useFocusedAppState } from "./useFocusedAppState";
+import type { StoreState, LoadStatus } from "./state";
+import { useFocusedStoreState } from "./useFocusedStoreState";
 
 export interface FinishedGames {
   status: LoadStatus;
@@ -12,7 +12,7 @@ export interface FinishedGames {
   games: readonly FinishedGame[];
 }
 
-function selectSources(state: AppState): HistorySources & { status: LoadStatus } {
+function selectSources(state: StoreState): HistorySources & { status: LoadStatus } {
   const data = state.historyStatus === "ready" ? state : EMPTY_DATA;
   return {
     status: state.historyStatus,
@@ -23,6 +23,6 @@ function selectSources(state: AppState): HistorySources & { status: LoadStatus }
 }
 
 export function useFinishedGames(): FinishedGames {
-  const sources = useFocusedAppState(useShallow(selectSources));
+  const sources = useFocusedStoreState(useShallow(selectSources));
   return useMemo(() => ({ status: sources.status, games: listFinishedGames(sources) }), [sources]);
 }

@@ -5,6 +5,7 @@ import { EXTRA_FIVE_POINTS } from "../../game/score";
 import { formatDelta } from "../../i18n/gameText";
 import { createThemedStyles } from "../../theme/theme";
 import { radius } from "../../theme/tokens";
+import { AppText } from "../AppText";
 import { Touchable } from "../Touchable";
 import { GridText } from "./GridText";
 
@@ -25,6 +26,7 @@ export function ExtraFiveStepper({
 }: ExtraFiveStepperProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const Label = isLarge ? AppText : GridText;
   const variant = isLarge ? "title" : "smallFigure";
   const canAdd = count < maxCount;
   return (
@@ -35,7 +37,7 @@ export function ExtraFiveStepper({
         style={styles.button}
         onPress={() => onStep(-1)}
       >
-        <GridText variant={variant}>−</GridText>
+        <Label variant={variant}>−</Label>
       </Touchable>
       <Touchable
         aria-label={t("grid.addExtraFive", { name: playerName })}
@@ -43,13 +45,13 @@ export function ExtraFiveStepper({
         style={[styles.button, styles.addButton, canAdd && styles.enabledAddButton]}
         onPress={() => onStep(1)}
       >
-        <GridText
+        <Label
           variant={variant}
           color={canAdd ? "onPrimary" : "textPrimary"}
           style={styles.addLabel}
         >
           {formatDelta(EXTRA_FIVE_POINTS)}
-        </GridText>
+        </Label>
       </Touchable>
     </View>
   );
@@ -65,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginVertical: 2,
     borderRadius: radius.cell,
   },
-  large: { width: 144, height: 50, borderRadius: radius.tile },
+  large: { width: "50%", minHeight: 50, borderRadius: radius.tile },
   button: {
     flex: 2,
     minWidth: 24,

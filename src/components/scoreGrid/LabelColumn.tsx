@@ -30,7 +30,7 @@ export function LabelColumn({
   const upperTotalAndPar = t(isCompact ? "grid.shortUpperTotalAndPar" : "grid.upperTotalAndPar");
   const captions = {
     upperTotal: bonus > 0 ? upperTotalAndPar : t("grid.upperTotal"),
-    bonus: t(isCompact ? "newGame.bonus" : "grid.bonus", { bonus, threshold: BONUS_THRESHOLD }),
+    bonus: t(isCompact ? "common.bonus" : "grid.bonus", { bonus, threshold: BONUS_THRESHOLD }),
     extraFive: t("grid.extraFiveHint"),
     lowerTotal: t("grid.lowerTotal"),
   };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { EmptyState, IconIllustration } from "../../components/EmptyState";
 import { Screen, ScreenScrollView } from "../../components/Screen";
-import { useAppState } from "../../store/hooks";
+import { useStoreState } from "../../store/hooks";
 import { selectActiveGame } from "../../store/selectors";
 
 interface CrashScreenProps {
@@ -13,7 +13,7 @@ interface CrashScreenProps {
 
 export function CrashScreen({ onResume, onGoHome }: CrashScreenProps): ReactNode {
   const { t } = useTranslation();
-  const hasActiveGame = useAppState(selectActiveGame) !== null;
+  const hasActiveGame = useStoreState(selectActiveGame) !== null;
   return (
     <Screen>
       <ScreenScrollView>
@@ -28,7 +28,7 @@ export function CrashScreen({ onResume, onGoHome }: CrashScreenProps): ReactNode
           <Button
             variant={hasActiveGame ? "outlined" : "primary"}
             icon="home"
-            label={t("result.home")}
+            label={t("common.home")}
             onPress={onGoHome}
           />
         </EmptyState>

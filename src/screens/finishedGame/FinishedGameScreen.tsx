@@ -15,7 +15,7 @@ import { isSheetFull } from "../../game/turns";
 import { joinText } from "../../i18n/gameText";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { ScreenProps } from "../../navigation/routes";
-import { useAppState, useAppStore } from "../../store/hooks";
+import { useStoreState, useAppStore } from "../../store/hooks";
 import { listFinishedGames, selectReopenableGame } from "../../store/selectors";
 import { spacing } from "../../theme/tokens";
 import { RankingChips } from "./RankingChips";
@@ -28,7 +28,7 @@ export function FinishedGameScreen({ navigation, route }: ScreenProps<"FinishedG
   // Read once, so that the screen keeps its content while it closes after Delete or Reopen.
   const [game] = useState(() => listFinishedGames(getState()).find(({ id }) => id === gameId));
   const [canReopen] = useState(() => selectReopenableGame(getState())?.id === gameId);
-  const canDelete = useAppState((state) => state.historyStatus === "ready");
+  const canDelete = useStoreState((state) => state.historyStatus === "ready");
   const { content, isOpen, key, openOverlay, closeOverlay } = useOverlay<BoxDef | "delete">();
 
   function deleteGame(): void {

@@ -9,7 +9,7 @@ import { TabHeader } from "../../components/headers";
 import { IconButton } from "../../components/IconButton";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import type { StackNavigation } from "../../navigation/routes";
-import { useAppState } from "../../store/hooks";
+import { useStoreState } from "../../store/hooks";
 import { selectActiveGame } from "../../store/selectors";
 import { useFinishedGames } from "../../store/useFinishedGames";
 import { DiceIllustration } from "./DiceIllustration";
@@ -21,7 +21,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const { height } = useWindowDimensions();
   // Deferred, so that a score paints on the Sheet before the card beneath it re-renders.
-  const activeGame = useDeferredValue(useAppState(selectActiveGame));
+  const activeGame = useDeferredValue(useStoreState(selectActiveGame));
   const { status, games } = useFinishedGames();
   const isHistoryEmpty = status === "ready" && games.length === 0;
 

@@ -7,14 +7,14 @@ import { MenuRow } from "../../components/MenuRow";
 import { RadioIcon } from "../../components/RadioIcon";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { LANGUAGE_NAMES, LANGUAGES } from "../../i18n/languages";
-import { useActions, useAppState } from "../../store/hooks";
+import { useActions, useStoreState } from "../../store/hooks";
 
 const OPTIONS = ["system", ...LANGUAGES] as const;
 
 export function LanguageScreen(): ReactNode {
   const { t } = useTranslation();
   const { updateSettings } = useActions();
-  const language = useAppState((state) => state.settings.language);
+  const language = useStoreState((state) => state.settings.language);
   return (
     <Screen>
       <StackHeader title={t("settings.language")} />

@@ -45,7 +45,7 @@ export function DraftPlayerRow({
         </View>
       </Sortable.Handle>
       <AccessibleGroup
-        label={t("newGame.reorder", { name, position: index + 1 })}
+        label={t("newGame.playerPosition", { name, position: index + 1 })}
         accessibilityActions={moveActions}
         style={styles.player}
         onAccessibilityAction={({ nativeEvent }) =>

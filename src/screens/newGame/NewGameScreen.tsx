@@ -5,7 +5,7 @@ import { Button } from "../../components/Button";
 import { StackHeader } from "../../components/headers";
 import { Screen } from "../../components/Screen";
 import { resetStackTo, type ScreenProps } from "../../navigation/routes";
-import { useAppState, useAppStore } from "../../store/hooks";
+import { useStoreState, useAppStore } from "../../store/hooks";
 import { selectActiveGame } from "../../store/selectors";
 import type { PlayerDraft } from "../../store/startActions";
 import { spacing } from "../../theme/tokens";
@@ -17,7 +17,7 @@ import { useGameDraft } from "./useGameDraft";
 export function NewGameScreen({ navigation, route }: ScreenProps<"NewGame">): ReactNode {
   const { t } = useTranslation();
   const { actions, getState } = useAppStore();
-  const activeGame = useAppState(selectActiveGame);
+  const activeGame = useStoreState(selectActiveGame);
   const draft = useGameDraft(route.params?.ruleSet);
   const discardDialog = useDiscardDialog(draft.hasUnsavedNames);
   const [isPromptOpen, setIsPromptOpen] = useState(false);

@@ -27,7 +27,7 @@ export function RuleSetCards({ value, onChange }: RuleSetCardsProps): ReactNode 
     const isSelected = ruleSet === value;
     const details = [
       t("newGame.boxCount", { count: boxes.length }),
-      bonus === null ? t("newGame.noBonus") : t("newGame.bonus", { bonus }),
+      bonus === null ? t("newGame.noBonus") : t("common.bonus", { bonus }),
     ];
     return (
       <Touchable

@@ -7,7 +7,7 @@ import { Icon } from "../../components/Icon";
 import { SectionHeading } from "../../components/SectionHeading";
 import { Touchable } from "../../components/Touchable";
 import { getNameKey } from "../../game/players";
-import { useAppState } from "../../store/hooks";
+import { useStoreState } from "../../store/hooks";
 import { createThemedStyles } from "../../theme/theme";
 import { MIN_TOUCH_SIZE, radius, spacing } from "../../theme/tokens";
 import type { GameDraft } from "./useGameDraft";
@@ -18,7 +18,7 @@ const MAX_CHIP_COUNT = 30;
 export function SavedPlayerChips({ draft }: { draft: GameDraft }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const savedPlayers = useAppState((state) => state.players);
+  const savedPlayers = useStoreState((state) => state.players);
   const typedKey = getNameKey(draft.typedName);
   const candidates = savedPlayers.filter(
     (player) => !draft.players.includes(player) && getNameKey(player.name).startsWith(typedKey)

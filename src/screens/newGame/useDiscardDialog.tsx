@@ -21,7 +21,7 @@ export function useDiscardDialog(hasUnsavedNames: boolean): ReactNode {
     backAction && (
       <ConfirmDialog
         title={t("newGame.discardTitle")}
-        message={t("players.emptyMessage")}
+        message={t("common.playersSavedAtStart")}
         confirmLabel={t("newGame.discard")}
         isDestructive
         onConfirm={() => navigation.dispatch(backAction)}

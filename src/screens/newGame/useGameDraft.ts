@@ -10,10 +10,10 @@ import {
 } from "../../game/players";
 import type { RuleSetId } from "../../game/ruleSets";
 import type { Game } from "../../game/types";
-import { useAppState, useAppStore } from "../../store/hooks";
+import { useStoreState, useAppStore } from "../../store/hooks";
 import { listFinishedGames } from "../../store/selectors";
 import type { PlayerDraft } from "../../store/startActions";
-import type { AppState } from "../../store/state";
+import type { StoreState } from "../../store/state";
 
 export interface GameDraft {
   ruleSet: RuleSetId;
@@ -31,14 +31,14 @@ export interface GameDraft {
   completePlayers(): PlayerDraft[] | null;
 }
 
-function findLastGame(state: AppState): Game | undefined {
+function findLastGame(state: StoreState): Game | undefined {
   return state.currentGame ?? getLatestGames(listFinishedGames(state), 1)[0];
 }
 
 /** The form state of New game, which starts from the last game's rule set and players. */
 export function useGameDraft(initialRuleSet?: RuleSetId): GameDraft {
   const store = useAppStore();
-  const savedPlayers = useAppState((state) => state.players);
+  const savedPlayers = useStoreState((state) => state.players);
   const [lastGame] = useState(() => findLastGame(store.getState()));
   const [ruleSet, setRuleSet] = useState(initialRuleSet ?? lastGame?.ruleSet ?? "classic");
   const [players, setPlayerList] = useState<PlayerDraft[]>(

@@ -20,10 +20,13 @@ interface HeadToHeadChartProps {
 }
 
 function RecordBar({ playerId, record }: { playerId: string; record: HeadToHead }): ReactNode {
+  const colors = useColors();
+  const playerColor = usePlayerColor(playerId);
+  const opponentColor = usePlayerColor(record.opponentId);
   const segments = [
-    { flex: record.aheadCount, backgroundColor: usePlayerColor(playerId) },
-    { flex: record.tiedCount, backgroundColor: useColors().outline },
-    { flex: record.behindCount, backgroundColor: usePlayerColor(record.opponentId) },
+    { flex: record.aheadCount, backgroundColor: playerColor },
+    { flex: record.tiedCount, backgroundColor: colors.outline },
+    { flex: record.behindCount, backgroundColor: opponentColor },
   ];
   return (
     <View style={styles.bar}>

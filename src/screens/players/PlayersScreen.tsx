@@ -7,14 +7,14 @@ import { EmptyState, IconIllustration } from "../../components/EmptyState";
 import { StackHeader } from "../../components/headers";
 import { Screen, ScreenScrollView, scrollContentStyle } from "../../components/Screen";
 import type { Player } from "../../game/types";
-import { useActions, useAppState } from "../../store/hooks";
+import { useActions, useStoreState } from "../../store/hooks";
 import { PlayerRow } from "./PlayerRow";
 import { RenameDialog } from "./RenameDialog";
 
 export function PlayersScreen(): ReactNode {
   const { t } = useTranslation();
   const { deletePlayer } = useActions();
-  const players = useAppState((state) => state.players);
+  const players = useStoreState((state) => state.players);
   const [dialog, setDialog] = useState<{ kind: "rename" | "delete"; player: Player } | null>(null);
   const closeDialog = (): void => setDialog(null);
 
@@ -60,7 +60,7 @@ export function PlayersScreen(): ReactNode {
           <EmptyState
             illustration={<IconIllustration icon="group" />}
             title={t("players.emptyTitle")}
-            message={t("players.emptyMessage")}
+            message={t("common.playersSavedAtStart")}
           />
         </ScreenScrollView>
       )}

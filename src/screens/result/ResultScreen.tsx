@@ -48,7 +48,7 @@ export function ResultScreen({ navigation }: ScreenProps<"Result">): ReactNode {
         <Button
           variant="tonal"
           icon="home"
-          label={t("result.home")}
+          label={t("common.home")}
           disabled={isLeaving}
           onPress={() => navigation.goBack()}
         />

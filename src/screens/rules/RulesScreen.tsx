@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StackHeader, TabHeader } from "../../components/headers";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/routes";
-import { useAppState } from "../../store/hooks";
+import { useStoreState } from "../../store/hooks";
 import { RulesContent } from "./RulesContent";
 
 export function RulesScreen(): ReactNode {
   const { t } = useTranslation();
-  const lastRuleSet = useAppState((state) => state.currentGame?.ruleSet ?? "classic");
+  const lastRuleSet = useStoreState((state) => state.currentGame?.ruleSet ?? "classic");
   return (
     <Screen isTab>
       <TabHeader title={t("tabs.Rules")} />

@@ -12,7 +12,7 @@ import { SegmentedControl } from "../../components/SegmentedControl";
 import { findSupportedLanguage, LANGUAGE_NAMES } from "../../i18n/languages";
 import type { ScreenProps } from "../../navigation/routes";
 import { THEME_SETTINGS } from "../../storage/schemas";
-import { useActions, useAppState } from "../../store/hooks";
+import { useActions, useStoreState } from "../../store/hooks";
 import { spacing } from "../../theme/tokens";
 import { BackupDialog } from "./BackupDialog";
 import { LinkRow } from "./LinkRow";
@@ -22,9 +22,9 @@ import { useBackupFlow } from "./useBackupFlow";
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
   const { t, i18n } = useTranslation();
   const { updateSettings, loadHistory } = useActions();
-  const theme = useAppState((state) => state.settings.theme);
-  const playerCount = useAppState((state) => state.players.length);
-  const historyStatus = useAppState((state) => state.historyStatus);
+  const theme = useStoreState((state) => state.settings.theme);
+  const playerCount = useStoreState((state) => state.players.length);
+  const historyStatus = useStoreState((state) => state.historyStatus);
   const { step, saveBackup, pickBackup, restoreBackup, closeFlow } = useBackupFlow();
 
   const isHistoryReady = historyStatus === "ready";

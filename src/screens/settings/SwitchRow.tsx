@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { MenuRow, type MenuRowProps } from "../../components/MenuRow";
-import { useActions, useAppState } from "../../store/hooks";
+import { useActions, useStoreState } from "../../store/hooks";
 import { createThemedStyles } from "../../theme/theme";
 import { MOTION_DURATION_MS, radius } from "../../theme/tokens";
 
@@ -16,7 +16,7 @@ interface SwitchRowProps extends Pick<MenuRowProps, "icon" | "label" | "hint"> {
 export function SwitchRow({ setting, ...props }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const { updateSettings } = useActions();
-  const isOn = useAppState((state) => state.settings[setting]);
+  const isOn = useStoreState((state) => state.settings[setting]);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },

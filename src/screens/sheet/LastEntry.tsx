@@ -8,12 +8,12 @@ import type { CurrentGame } from "../../game/types";
 import { formatChange } from "../../i18n/gameText";
 
 // A longer name would push the box and its score out of the corner's two lines.
-const MAX_NAME_LENGTH = 8;
+const MAX_CORNER_NAME_LENGTH = 8;
 
 function abbreviateName(name: string): string {
   const codePoints = [...name];
-  if (codePoints.length <= MAX_NAME_LENGTH) return name;
-  return `${codePoints.slice(0, MAX_NAME_LENGTH - 2).join("")}…`;
+  if (codePoints.length <= MAX_CORNER_NAME_LENGTH) return name;
+  return `${codePoints.slice(0, MAX_CORNER_NAME_LENGTH - 2).join("")}…`;
 }
 
 /** The change that Undo takes back, for the corner of the grid. */

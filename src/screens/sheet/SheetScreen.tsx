@@ -4,7 +4,7 @@ import { Screen } from "../../components/Screen";
 import { useOverlay } from "../../components/useOverlay";
 import type { BoxDef } from "../../game/ruleSets";
 import type { ScreenProps } from "../../navigation/routes";
-import { useAppState } from "../../store/hooks";
+import { useStoreState } from "../../store/hooks";
 import { LastEntry } from "./LastEntry";
 import { SheetOverlay, type SheetOverlayContent } from "./SheetOverlay";
 import { SheetToolbar } from "./SheetToolbar";
@@ -12,7 +12,7 @@ import { useScreenAwake } from "./useScreenAwake";
 import { useSheetActions } from "./useSheetActions";
 
 export function SheetScreen({ navigation }: ScreenProps<"Sheet">): ReactNode {
-  const game = useAppState((state) => state.currentGame);
+  const game = useStoreState((state) => state.currentGame);
   const { stepExtraFives, giveTurn, undoLastStep, finishGame } = useSheetActions();
   const { content, isOpen, key, openOverlay, closeOverlay } = useOverlay<SheetOverlayContent>();
   const openPicker = useCallback(

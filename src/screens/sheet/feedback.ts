@@ -29,7 +29,11 @@ export function playHaptic(kind: "light" | "success"): void {
 }
 
 /** Confirms the change from previousGame to game by a haptic and to screen readers. */
-export function confirmChange(t: TFunction, previousGame: CurrentGame, game: CurrentGame): void {
+export function emitChangeFeedback(
+  t: TFunction,
+  previousGame: CurrentGame,
+  game: CurrentGame
+): void {
   const change = getLastChange(game);
   if (!change || game === previousGame) return;
 

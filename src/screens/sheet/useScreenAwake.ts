@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { useEffect, useId } from "react";
-import { useAppState } from "../../store/hooks";
+import { useStoreState } from "../../store/hooks";
 
 /** Keeps the screen awake while the calling screen is focused and the setting is on. */
 export function useScreenAwake(): void {
   const tag = useId();
   const isFocused = useIsFocused();
-  const isEnabled = useAppState((state) => state.settings.keepAwake);
+  const isEnabled = useStoreState((state) => state.settings.keepAwake);
 
   useEffect(() => {
     if (!isFocused || !isEnabled) return;

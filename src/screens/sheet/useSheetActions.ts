@@ -7,7 +7,7 @@ import { formatChange } from "../../i18n/gameText";
 import { resetStackTo } from "../../navigation/routes";
 import { useAppStore } from "../../store/hooks";
 import { selectActiveGame } from "../../store/selectors";
-import { confirmChange, playHaptic } from "./feedback";
+import { emitChangeFeedback, playHaptic } from "./feedback";
 
 interface SheetActions {
   setEntry(cell: CellAddress, value: number | null): void;
@@ -32,7 +32,7 @@ export function useSheetActions(): SheetActions {
     const previousGame = selectActiveGame(getState());
     const game = applyChange();
     if (!previousGame || !game) return;
-    confirmChange(t, previousGame, game);
+    emitChangeFeedback(t, previousGame, game);
     if (game.status === "finished") navigation.dispatch(resetStackTo("Result"));
   }
 

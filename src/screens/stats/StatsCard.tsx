@@ -11,7 +11,7 @@ import { Touchable } from "../../components/Touchable";
 import type { StatsRow } from "../../game/stats";
 import { joinText } from "../../i18n/gameText";
 import { useFormatters } from "../../i18n/useFormatters";
-import { useAppState } from "../../store/hooks";
+import { useStoreState } from "../../store/hooks";
 import { spacing } from "../../theme/tokens";
 import { useIsLargeText } from "../../theme/useIsLargeText";
 
@@ -43,7 +43,7 @@ export function StatsCard({ name, row, onPress }: StatsCardProps): ReactNode {
   const { formatAverage, formatCount, formatPercent } = useFormatters();
   const color = usePlayerColor(row.playerId);
   const isLargeText = useIsLargeText();
-  const isSaved = useAppState((state) => state.players.some(({ id }) => id === row.playerId));
+  const isSaved = useStoreState((state) => state.players.some(({ id }) => id === row.playerId));
   const deletedLabel = !isSaved && t("stats.deleted");
 
   const record = t("stats.record", {
