@@ -11,7 +11,7 @@ import {
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../theme/theme";
-import { radius, spacing } from "../theme/tokens";
+import { MAX_CONTENT_WIDTH, spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { ScaleIn } from "./ScaleIn";
@@ -42,8 +42,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   // On the Sheet, neither position covers a box.
   const position = toast?.isError
-    ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + spacing.xl };
+    ? { top: insets.top + spacing.xs }
+    : { bottom: insets.bottom + spacing.xs };
 
   useEffect(() => {
     if (!toast) return;
@@ -58,7 +58,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
       {children}
       {toast && (
         <View role="alert" style={[styles.container, position]}>
-          <ScaleIn key={toast.message} initialScale={0.9} style={styles.toast}>
+          <ScaleIn key={toast.message} initialScale={0.95} style={styles.toast}>
             <Icon name={toast.isError ? "error-outline" : "check"} size={20} color="background" />
             <AppText variant="labelStrong" color="background" style={styles.message}>
               {toast.message}
@@ -73,19 +73,21 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   container: {
     position: "absolute",
-    left: spacing.xl,
-    right: spacing.xl,
+    left: spacing.sm,
+    right: spacing.sm,
     alignItems: "center",
     pointerEvents: "none",
   },
   toast: {
-    maxWidth: "100%",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 46,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radius.tile,
+    borderRadius: 20,
     backgroundColor: colors.textPrimary,
   },
   message: { flexShrink: 1 },

@@ -34,7 +34,7 @@ export const BoxLabel = memo(function BoxLabel({
         variant={isBold ? "labelStrong" : "label"}
         color={isBold ? "textPrimary" : "textSecondary"}
         numberOfLines={2}
-        style={styles.text}
+        style={[styles.text, isCompact && styles.compactText]}
       >
         {isCompact ? t(`shortBoxes.${box.key}`) : name}
       </GridText>
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
   die: { marginRight: 7 },
   // The negative margin gives two lines room in the lowest row.
   text: { flex: 1, lineHeight: 17, marginVertical: -3 },
+  compactText: { fontSize: 12, lineHeight: 15 },
 });
