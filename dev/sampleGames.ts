@@ -2,9 +2,9 @@ import { getAt, splitIntoChunks } from "../src/game/arrays";
 import { createGame } from "../src/game/lifecycle";
 import { RULE_SETS, type RuleSetId } from "../src/game/ruleSets";
 import type { CurrentGame, FinishedGame, Player } from "../src/game/types";
-import { encodeChangedCollections } from "../src/storage/collections";
+import { encodeChanges } from "../src/storage/database";
 import type { StoredValues } from "../src/storage/keyValueStorage";
-import { encodeChangedPages, GAMES_PER_PAGE } from "../src/storage/pages";
+import { GAMES_PER_PAGE } from "../src/storage/pages";
 import { EMPTY_DATA } from "../src/storage/savedData";
 import { playTurn } from "./greedyStrategy";
 import { createSeededRandom, type SeededRandom } from "./seededRandom";
@@ -120,8 +120,6 @@ export function createSampleValues(options: SampleOptions): StoredValues {
     return copyAsFinishedGame(playedGame, random.createId(), endMs);
   }).reverse();
 
-  return {
-    ...encodeChangedCollections(EMPTY_DATA, { ...EMPTY_DATA, players, currentGame }),
-    ...encodeChangedPages([], splitIntoChunks(finishedGames, GAMES_PER_PAGE)),
-  };
+  const pages = splitIntoChunks(finishedGames, GAMES_PER_PAGE);
+  return encodeChanges(EMPTY_DATA, { ...EMPTY_DATA, players, currentGame, pages });
 }

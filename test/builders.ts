@@ -1,9 +1,9 @@
 import { splitIntoChunks } from "../src/game/arrays";
 import { RULE_SETS } from "../src/game/ruleSets";
 import type { Column, CurrentGame, FinishedGame, Player, Sheet } from "../src/game/types";
-import { encodeChangedCollections } from "../src/storage/collections";
+import { encodeChanges } from "../src/storage/database";
 import type { StoredValues } from "../src/storage/keyValueStorage";
-import { encodeChangedPages, GAMES_PER_PAGE } from "../src/storage/pages";
+import { GAMES_PER_PAGE } from "../src/storage/pages";
 import { EMPTY_DATA } from "../src/storage/savedData";
 
 const STARTED_AT = "2026-03-01T18:00:00.000Z";
@@ -87,8 +87,6 @@ export function buildStoredValues({
   ...data
 } = {}): StoredValues {
   const savedData = { ...EMPTY_DATA, settings: { ...EMPTY_DATA.settings, ...settings }, ...data };
-  return {
-    ...encodeChangedCollections(EMPTY_DATA, savedData),
-    ...encodeChangedPages([], splitIntoChunks(finishedGames, GAMES_PER_PAGE)),
-  };
+  const pages = splitIntoChunks(finishedGames, GAMES_PER_PAGE);
+  return encodeChanges(EMPTY_DATA, { ...savedData, pages });
 }

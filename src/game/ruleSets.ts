@@ -97,6 +97,11 @@ export function isAllowedValue(ruleSet: RuleSetId, boxKey: BoxKey, value: number
   return RULE_SETS[ruleSet].boxesByKey[boxKey]?.getAllowedValues().includes(value) ?? false;
 }
 
+/** Only a rule set with an upper bonus has par. */
+export function hasUpperBonus(ruleSet: RuleSetId): boolean {
+  return RULE_SETS[ruleSet].bonus !== null;
+}
+
 /** Whether the box carries the +100 stepper. */
 export function isExtraFiveBox(ruleSet: RuleSetId, boxKey: BoxKey): boolean {
   const { hasExtraFives, fiveOfAKindKey } = RULE_SETS[ruleSet];

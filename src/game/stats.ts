@@ -1,6 +1,6 @@
 import { getAt } from "./arrays";
 import { hasFiveOfAKind } from "./column";
-import { RULE_SETS } from "./ruleSets";
+import { hasUpperBonus } from "./ruleSets";
 import { computeScore } from "./score";
 import type { FinishedGame } from "./types";
 
@@ -42,7 +42,7 @@ function addGame(tallies: Map<string, Tally>, game: FinishedGame): void {
     tally.bestTotal = Math.max(tally.bestTotal, total);
     if (total === topTotal) tally.winCount += 1;
     if (hasFiveOfAKind(game.ruleSet, column)) tally.fiveOfAKindCount += 1 + column.extraFiveCount;
-    if (RULE_SETS[game.ruleSet].bonus !== null) tally.bonusGameCount += 1;
+    if (hasUpperBonus(game.ruleSet)) tally.bonusGameCount += 1;
     if (bonus > 0) tally.bonusCount += 1;
   });
 }

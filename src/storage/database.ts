@@ -25,6 +25,14 @@ export interface Database {
   flushWrites(): Promise<boolean>;
 }
 
+/** The serialized value of each key that differs between previous and next. */
+export function encodeChanges(previous: SavedData, next: SavedData): StoredValues {
+  return {
+    ...encodeChangedPages(previous.pages, next.pages),
+    ...encodeChangedCollections(previous, next),
+  };
+}
+
 export function createDatabase({ storage, createId, onFault }: DatabaseOptions): Database {
   const { enqueueBatch, flushWrites } = createWriteQueue(storage, () => onFault("writeFailed"));
   let journalValues: StoredValues = {};
@@ -69,10 +77,7 @@ export function createDatabase({ storage, createId, onFault }: DatabaseOptions):
   }
 
   function saveChanges(previous: SavedData, next: SavedData): void {
-    const values = {
-      ...encodeChangedPages(previous.pages, next.pages),
-      ...encodeChangedCollections(previous, next),
-    };
+    const values = encodeChanges(previous, next);
     if (Object.keys(values).length > 0) enqueueBatch({ values });
   }
 

@@ -20,6 +20,7 @@ import { LANGUAGES } from "../i18n/languages";
 export type Schema<T> = v.GenericSchema<unknown, T>;
 
 export const THEME_SETTINGS = ["dark", "light", "system"] as const;
+export const LANGUAGE_SETTINGS = ["system", ...LANGUAGES] as const;
 
 const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
@@ -138,7 +139,7 @@ export const settingsSchema = v.object({
   autoTurn: v.boolean(),
   keepAwake: v.boolean(),
   analyticsConsent: v.boolean(),
-  language: v.picklist(["system", ...LANGUAGES]),
+  language: v.picklist(LANGUAGE_SETTINGS),
 });
 
 export const usageEventSchema = v.object({

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getBoxValue } from "../../game/column";
-import { RULE_SETS, type BoxDef, type RuleSetId } from "../../game/ruleSets";
+import { hasUpperBonus, RULE_SETS, type BoxDef, type RuleSetId } from "../../game/ruleSets";
 import { BONUS_THRESHOLD } from "../../game/score";
 import type { Column } from "../../game/types";
 import { BoxLabel } from "./BoxLabel";
@@ -29,7 +29,7 @@ export function LabelColumn({
   const bonus = RULE_SETS[ruleSet].bonus ?? 0;
   const upperTotalAndPar = t(isCompact ? "grid.shortUpperTotalAndPar" : "grid.upperTotalAndPar");
   const captions = {
-    upperTotal: bonus > 0 ? upperTotalAndPar : t("grid.upperTotal"),
+    upperTotal: hasUpperBonus(ruleSet) ? upperTotalAndPar : t("grid.upperTotal"),
     bonus: t(isCompact ? "common.bonus" : "grid.bonus", { bonus, threshold: BONUS_THRESHOLD }),
     extraFive: t("grid.extraFiveHint"),
     lowerTotal: t("grid.lowerTotal"),

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { getBoxValue, getMaxExtraFives } from "../../game/column";
-import { isExtraFiveBox, RULE_SETS, type BoxDef, type RuleSetId } from "../../game/ruleSets";
+import { hasUpperBonus, isExtraFiveBox, type BoxDef, type RuleSetId } from "../../game/ruleSets";
 import { computeScore } from "../../game/score";
 import type { Column } from "../../game/types";
 import { createThemedStyles } from "../../theme/theme";
@@ -61,13 +61,7 @@ export const PlayerColumn = memo(function PlayerColumn({
           />
         );
       case "upperTotal":
-        return (
-          <UpperTotalCell
-            name={playerName}
-            score={score}
-            hasPar={RULE_SETS[ruleSet].bonus !== null}
-          />
-        );
+        return <UpperTotalCell name={playerName} score={score} hasPar={hasUpperBonus(ruleSet)} />;
       case "bonus":
         return <BonusCell name={playerName} score={score} isFinal={!onCellPress} />;
       case "lowerTotal":

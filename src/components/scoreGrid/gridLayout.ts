@@ -1,5 +1,11 @@
 import type { ViewStyle } from "react-native";
-import { isExtraFiveBox, RULE_SETS, type BoxDef, type RuleSetId } from "../../game/ruleSets";
+import {
+  hasUpperBonus,
+  isExtraFiveBox,
+  RULE_SETS,
+  type BoxDef,
+  type RuleSetId,
+} from "../../game/ruleSets";
 
 export const MAX_GRID_FONT_SCALE = 1.5;
 export const LABEL_INDENT = 10;
@@ -84,7 +90,7 @@ function listRows(
   return [
     ...listBoxRows("upper"),
     createRow("upperTotal"),
-    ...(RULE_SETS[ruleSet].bonus === null ? [] : [createRow("bonus")]),
+    ...(hasUpperBonus(ruleSet) ? [createRow("bonus")] : []),
     ...listBoxRows("lower"),
     createRow("lowerTotal"),
   ];

@@ -6,10 +6,9 @@ import { StackHeader } from "../../components/headers";
 import { MenuRow } from "../../components/MenuRow";
 import { RadioIcon } from "../../components/RadioIcon";
 import { Screen, ScreenScrollView } from "../../components/Screen";
-import { LANGUAGE_NAMES, LANGUAGES } from "../../i18n/languages";
+import { LANGUAGE_NAMES } from "../../i18n/languages";
+import { LANGUAGE_SETTINGS } from "../../storage/schemas";
 import { useActions, useStoreState } from "../../store/hooks";
-
-const OPTIONS = ["system", ...LANGUAGES] as const;
 
 export function LanguageScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ export function LanguageScreen(): ReactNode {
       <ScreenScrollView>
         <View role="radiogroup" aria-label={t("settings.language")}>
           <ListCard>
-            {OPTIONS.map((option) => (
+            {LANGUAGE_SETTINGS.map((option) => (
               <MenuRow
                 key={option}
                 role="radio"

@@ -94,7 +94,8 @@ export function useGameDraft(initialRuleSet?: RuleSetId): GameDraft {
     players,
     typedName,
     error,
-    hasUnsavedNames: hasTypedName || players.some(({ name }) => !findByName(savedPlayers, name)),
+    hasUnsavedNames:
+      hasTypedName || players.some((player) => !savedPlayers.some((saved) => saved === player)),
     setRuleSet,
     setPlayers,
     setTypedName,

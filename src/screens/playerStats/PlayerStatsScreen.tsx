@@ -5,7 +5,7 @@ import { NoGamesState } from "../../components/NoGamesState";
 import { RuleSetSelector } from "../../components/RuleSetSelector";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { computePlayerStats } from "../../game/playerStats";
-import { RULE_SET_IDS, RULE_SETS } from "../../game/ruleSets";
+import { hasUpperBonus, RULE_SET_IDS } from "../../game/ruleSets";
 import type { ScreenProps } from "../../navigation/routes";
 import { useFinishedGames } from "../../store/useFinishedGames";
 import { usePlayerNames } from "../../store/usePlayerNames";
@@ -39,7 +39,7 @@ export function PlayerStatsScreen({ route }: ScreenProps<"PlayerStats">): ReactN
           <BoxAveragesChart
             playerId={playerId}
             boxAverages={stats.boxAverages}
-            hasPar={RULE_SETS[ruleSet].bonus !== null}
+            hasPar={hasUpperBonus(ruleSet)}
           />
         </ScreenScrollView>
       ) : (
